@@ -1,0 +1,24 @@
+import type { Rect, Size } from '@/document/geometry';
+
+/** The upright size in pixels, after EXIF orientation. */
+export interface PhotoInfo extends Size {
+  byteCount: number;
+}
+
+export interface DecodedPixels extends Size {
+  /** Premultiplied sRGB RGBA with `width * 4` bytes a row. It spans its whole buffer. */
+  data: Uint8Array;
+}
+
+/** Both methods reject with `not-found`, `cloud-only`, `access-denied` or `unsupported-file`. */
+export interface PhotoDecoder {
+  /** Reads the header without decoding pixels. */
+  getInfo(uri: string): Promise<PhotoInfo>;
+  /**
+   * Decodes `region` of the original, in upright source pixels (fractions allowed), to
+   * `outputSize`, in whole pixels. Callers never ask for more pixels than the region has.
+   * Callers derive `region` from a whole-pixel window of the photo scaled to a whole-pixel size,
+   * so an implementation can scale the photo once and cut that window out exactly.
+   */
+  decodeRegion(uri: string, region: Rect, outputSize: Size): Promise<DecodedPixels>;
+}

@@ -1,0 +1,13 @@
+import type { Size } from '@/document/geometry';
+import type { Box } from '@/document/schema';
+
+/** Boxes are normalized to 0..1 from the top left of the upright photo. */
+export interface DetectedSubjects {
+  /** Brow to chin, without hair. */
+  faceBoxes: Box[];
+  salientBox: Box | null;
+}
+
+export interface SubjectDetector {
+  detectSubjects(uri: string, sourceSize: Size): Promise<DetectedSubjects>;
+}
