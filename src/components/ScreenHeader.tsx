@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+
+const LEADING_BUTTONS = {
+  back: { icon: ChevronLeft, label: 'Back', iconSize: 26 },
+  close: { icon: X, label: 'Close', iconSize: 24 },
+};
+
+interface ScreenHeaderProps {
+  leading?: keyof typeof LEADING_BUTTONS;
+  /** Centered between the buttons. */
+  children?: ReactNode;
+  trailing?: ReactNode;
+  /** Defaults to going back. */
+  onLeave?(): void;
+}
+
+export function ScreenHeader({
+  leading = 'back',
+  children,
+  trailing,
+  onLeave,
+}: ScreenHeaderProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <View className="min-h-14 flex-row items-center px-2">
+      <IconButton {...LEADING_BUTTONS[leading]} onPress={onLeave ?? navigation.goBack} />
+      <View className="flex-1 flex-row items-center justify-center">{children}</View>
+      <View className="min-w-11 flex-row items-center justify-end">{trailing}</View>
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import Slider from '@react-native-community/slider';
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { useThemeColors } from '@/theme/ThemeProvider';
+import { playSelectionHaptic } from '@/utils/haptics';
+import { mergeClassNames } from '@/utils/mergeClassNames';
+
+/** Values this close to the detent snap to it. */
+const DETENT_RADIUS = 2;
+
+interface SliderRowProps {
+  label: string;
+  value: number;
+  minimum: number;
+  maximum: number;
+  detent?: number;
+  disabled?: boolean;
+  formatValue?(value: number): string;
+  /** Reports each integer during a drag. The row displays it without a new `value`. */
+  onPreview(value: number): void;
+  /** Reports the final value, once a drag or screen reader step. */
+  onCommit(value: number): void;
+}
+
+export function SliderRow({
+  label,
+  value,
+  minimum,
+  maximum,
+  detent,
+  disabled = false,
+  formatValue = String,
+  onPreview,
+  onCommit,
+}: SliderRowProps): ReactNode {
+  const colors = useThemeColors();
+  const isDragging = useRef(false);
+  const [drag, setDrag] = useState<{ startValue: number; value: number } | null>(null);
+  const displayedValue = drag?.value ?? value;
+
+  // The slider runs from 0, because it draws a value of 0 at the minimum of a negative range.
+  function convertOffset(offset: number): number {
+    const nextValue = Math.round(offset) + minimum;
+    const isNearDetent = detent !== undefined && Math.abs(nextValue - detent) <= DETENT_RADIUS;
+    return isNearDetent && isDragging.current ? detent : nextValue;
+  }
+
+  function handleSlidingStart(): void {
+    isDragging.current = true;
+  }
+
+  function handleValueChange(offset: number): void {
+    const nextValue = convertOffset(offset);
+    if (nextValue === displayedValue) {
+      return;
+    }
+    if (!isDragging.current) {
+      onCommit(nextValue);
+      return;
+    }
+    if (nextValue === detent) {
+      playSelectionHaptic();
+    }
+    setDrag((previous) => ({ startValue: previous?.startValue ?? value, value: nextValue }));
+    onPreview(nextValue);
+  }
+
+  function handleSlidingComplete(offset: number): void {
+    onCommit(convertOffset(offset));
+    isDragging.current = false;
+    setDrag(null);
+  }
+
+  return (
+    <View
+      aria-disabled={disabled}
+      className={mergeClassNames('min-h-11 flex-row items-center gap-2', disabled && 'opacity-40')}
+    >
+      <Text aria-hidden variant="caption" isMuted className="min-w-16">
+        {label}
+      </Text>
+      <Slider
+        aria-label={label}
+        aria-valuemin={minimum}
+        aria-valuemax={maximum}
+        aria-valuenow={displayedValue}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: formatValue(displayedValue) }}
+        style={{ flex: 1, height: 44 }}
+        // A new value during a drag would pull the native thumb away from the finger.
+        value={(drag?.startValue ?? value) - minimum}
+        minimumValue={0}
+        maximumValue={maximum - minimum}
+        step={1}
+        tapToSeek
+        disabled={disabled}
+        minimumTrackTintColor={colors.content}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.content}
+        onSlidingStart={handleSlidingStart}
+        onValueChange={handleValueChange}
+        onSlidingComplete={handleSlidingComplete}
+      />
+      <Text aria-hidden variant="caption" className="min-w-8 text-right font-semibold">
+        {formatValue(displayedValue)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { MotionView } from '@/components/MotionView';
+import { Text } from '@/components/Text';
+import type { ToastRequest } from '@/systems/feedback';
+import { FLOATING_SHADOW } from '@/theme/shadows';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+/** The toast sits below the header, so that it never covers Back or Undo. */
+const HEADER_HEIGHT = 56;
+
+const TONE_ICONS = {
+  neutral: { icon: Info, color: 'content-muted' },
+  success: { icon: CircleCheck, color: 'accent' },
+  error: { icon: CircleAlert, color: 'danger' },
+} as const;
+
+interface ToastProps {
+  request: ToastRequest;
+  onDismiss(): void;
+}
+
+export function Toast({ request, onDismiss }: ToastProps): ReactNode {
+  const { message, tone = 'neutral', action } = request;
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(request.message);
+    const needsAttention = request.action !== undefined || request.tone === 'error';
+    const timer = setTimeout(onDismiss, needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [request, onDismiss]);
+
+  return (
+    <View
+      pointerEvents={action ? 'box-none' : 'none'}
+      className="absolute inset-x-4 items-center"
+      style={{ top: top + HEADER_HEIGHT }}
+    >
+      <MotionView
+        key={message}
+        role="status"
+        initial={{ opacity: 0, y: -12 }}
+        animate={{ opacity: 1, y: 0 }}
+        className="min-h-12 max-w-full flex-row items-center rounded-sheet border border-hairline bg-surface-raised pr-2 pl-4"
+        style={FLOATING_SHADOW}
+      >
+        <Icon {...TONE_ICONS[tone]} size={20} />
+        <Text className="max-w-[400px] shrink px-2.5 py-3 font-medium">{message}</Text>
+        {action && (
+          <Button
+            label={action.label}
+            variant="link"
+            size="small"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </MotionView>
+    </View>
+  );
+}
