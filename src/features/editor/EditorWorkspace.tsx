@@ -1,0 +1,51 @@
+import { useValue } from '@legendapp/state/react';
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Screen } from '@/components/Screen';
+import { EditorCanvas } from '@/features/editor/canvas/EditorCanvas';
+import { EditorHeader } from '@/features/editor/EditorHeader';
+import { EditorNotices } from '@/features/editor/EditorNotices';
+import { PanelHost } from '@/features/editor/panels/PanelHost';
+import { SwipePreview } from '@/features/editor/preview/SwipePreview';
+import { EditorDock } from '@/features/editor/toolbar/EditorDock';
+import { useEditor } from '@/features/editor/useEditor';
+import { useEditorBackHandler } from '@/features/editor/useEditorBackHandler';
+import { type BoardInsets, useEditorMetrics } from '@/features/editor/useEditorMetrics';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+
+function useBoardInsets(isPanelOpen: boolean, panelHeight: number): BoardInsets {
+  const { dockHeight, panel } = useEditorMetrics();
+  const keyboardHeight = useKeyboardHeight();
+  const isBeside = panel.placement === 'side';
+  const panelTop = Math.max(panel.bottom, keyboardHeight) + (isBeside ? 0 : panelHeight);
+  const bottom = isPanelOpen && panelHeight > 0 ? panelTop : dockHeight;
+  const right = isPanelOpen && isBeside ? panel.width : 0;
+  return useMemo(() => ({ bottom, right }), [bottom, right]);
+}
+
+export function EditorWorkspace(): ReactNode {
+  const activePanel = useValue(useEditor().activePanel$);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const boardInsets = useBoardInsets(activePanel !== null, panelHeight);
+  useEditorBackHandler();
+
+  return (
+    <Screen>
+      <View
+        aria-hidden={isPreviewOpen || activePanel === 'save'}
+        collapsable={false}
+        className="flex-1"
+      >
+        <EditorHeader onPreview={() => setIsPreviewOpen(true)} />
+        <View className="flex-1">
+          <EditorCanvas insets={boardInsets} />
+          <EditorNotices />
+          <EditorDock />
+        </View>
+      </View>
+      <PanelHost onHeightChange={setPanelHeight} />
+      {isPreviewOpen && <SwipePreview onClose={() => setIsPreviewOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
+import { SHEET_HANDLE_HEIGHT } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useEditor } from '@/features/editor/useEditor';
+import { HEADER_HEIGHT, useEditorMetrics } from '@/features/editor/useEditorMetrics';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+/**
+ * - `controls` is as tall as its content, which scrolls once the canvas would get too small.
+ * - `list` has a fixed height, and its content scrolls itself.
+ * - `modal` may cover the canvas.
+ */
+type PanelVariant = 'controls' | 'list' | 'modal';
+
+const MAX_PANEL_HEIGHT = 500;
+/** The title row and one text field. */
+const MIN_PANEL_HEIGHT = 108;
+/** The least height that a panel leaves to the canvas, as a share of the height they divide. */
+const CANVAS_SHARES = {
+  controls: { idle: 0.36, typing: 0.5 },
+  list: { idle: 0.36, typing: 0.2 },
+  modal: { idle: 0, typing: 0 },
+};
+
+function useMaxPanelHeight(variant: PanelVariant, keyboardHeight: number): number {
+  const { height } = useWindowLayout();
+  const { top } = useSafeAreaInsets();
+  const { panel } = useEditorMetrics();
+  const isTyping = keyboardHeight > 0;
+  const freeHeight = height - top - Math.max(panel.bottom, keyboardHeight) - SHEET_HANDLE_HEIGHT;
+  if (panel.placement === 'side') {
+    return isTyping || variant === 'modal' ? freeHeight - 8 : freeHeight - HEADER_HEIGHT;
+  }
+  const canvasShare = CANVAS_SHARES[variant][isTyping ? 'typing' : 'idle'];
+  const panelHeight = Math.max((freeHeight - HEADER_HEIGHT) * (1 - canvasShare), MIN_PANEL_HEIGHT);
+  return Math.round(variant === 'modal' ? panelHeight : Math.min(panelHeight, MAX_PANEL_HEIGHT));
+}
+
+interface PanelProps {
+  title: string;
+  variant?: PanelVariant;
+  closeLabel?: string;
+  children: ReactNode;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** The title row and body of an editor panel. The body has 16 pt gutters. */
+export function Panel({
+  title,
+  variant = 'controls',
+  closeLabel = 'Done',
+  children,
+  footer,
+}: PanelProps): ReactNode {
+  const { closePanel } = useEditor();
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const maxHeight = useMaxPanelHeight(variant, keyboardHeight);
+  const isOnBottomEdge = useEditorMetrics().panel.placement === 'sheet' && keyboardHeight === 0;
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      style={{
+        maxHeight,
+        height: variant === 'list' ? maxHeight : undefined,
+        paddingBottom: Math.max(isOnBottomEdge ? bottom : 0, 12),
+      }}
+      onAccessibilityEscape={closePanel}
+    >
+      <View className="flex-row items-center justify-between pr-2 pl-4">
+        <Text role="heading" variant="heading" className="shrink">
+          {title}
+        </Text>
+        <Button label={closeLabel} variant="link" size="small" onPress={closePanel} />
+      </View>
+      {variant === 'list' ? (
+        <View className="flex-1 gap-2 px-4 pt-1">{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerClassName="gap-2 px-4 py-1"
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && <View className="px-4 pt-2">{footer}</View>}
+    </View>
+  );
+}

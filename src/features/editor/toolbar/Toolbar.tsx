@@ -1,0 +1,78 @@
+import { useValue } from '@legendapp/state/react';
+import type { LucideIcon } from 'lucide-react-native';
+import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import PaintBucket from 'lucide-react-native/icons/paint-bucket';
+import Ratio from 'lucide-react-native/icons/ratio';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Sticker from 'lucide-react-native/icons/sticker';
+import Type from 'lucide-react-native/icons/type';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EdgeFade } from '@/features/editor/toolbar/EdgeFade';
+import { ToolButton } from '@/features/editor/toolbar/ToolButton';
+import { useEditor } from '@/features/editor/useEditor';
+import { TOOLBAR_HEIGHT, useEditorMetrics } from '@/features/editor/useEditorMetrics';
+import type { PanelId } from '@/systems/editor';
+import { FLOATING_SHADOW } from '@/theme/shadows';
+import { mergeClassNames } from '@/utils/mergeClassNames';
+
+const TOOLS: { panelId: PanelId; label: string; icon: LucideIcon }[] = [
+  { panelId: 'layout', label: 'Layout', icon: LayoutDashboard },
+  { panelId: 'addPhoto', label: 'Add photo', icon: ImagePlus },
+  { panelId: 'text', label: 'Text', icon: Type },
+  { panelId: 'sticker', label: 'Sticker', icon: Sticker },
+  { panelId: 'background', label: 'Background', icon: PaintBucket },
+  { panelId: 'adjust', label: 'Adjust', icon: SlidersHorizontal },
+  { panelId: 'format', label: 'Format', icon: Ratio },
+  { panelId: 'slides', label: 'Slides', icon: GalleryHorizontal },
+];
+
+/** Save stays pinned while the other tools scroll. */
+export function Toolbar(): ReactNode {
+  const editor = useEditor();
+  const activePanel = useValue(editor.activePanel$);
+  const { isToolbarFloating, toolbarBottom } = useEditorMetrics();
+  return (
+    <View
+      role="toolbar"
+      aria-label="Tools"
+      className={mergeClassNames(
+        'flex-row items-center border-hairline bg-surface-raised',
+        isToolbarFloating
+          ? 'max-w-[98%] self-center rounded-full border pr-2.5 pl-4'
+          : 'border-t pr-3 pl-1'
+      )}
+      style={
+        isToolbarFloating
+          ? { ...FLOATING_SHADOW, height: TOOLBAR_HEIGHT, marginBottom: toolbarBottom }
+          : { height: TOOLBAR_HEIGHT + toolbarBottom, paddingBottom: toolbarBottom }
+      }
+    >
+      <View className="shrink grow">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="pr-2"
+        >
+          {TOOLS.map(({ panelId, label, icon }) => (
+            <ToolButton
+              key={panelId}
+              icon={icon}
+              label={label}
+              isActive={panelId === activePanel}
+              className="min-w-[62px]"
+              onPress={() =>
+                panelId === activePanel ? editor.closePanel() : editor.openPanel(panelId)
+              }
+            />
+          ))}
+        </ScrollView>
+        <EdgeFade />
+      </View>
+      <Button label="Save" size="small" className="px-5" onPress={() => editor.openPanel('save')} />
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+export const HEADER_HEIGHT = 56;
+export const TOOLBAR_HEIGHT = 64;
+/** Height of the selection bar's row and of the slide strip's. */
+export const DOCK_ROW_HEIGHT = 72;
+
+const FLOATING_PANEL_WIDTH = 480;
+const MAX_SIDE_PANEL_WIDTH = 380;
+const GAP = 12;
+/** Below this window height, the selection bar takes the slide strip's row. */
+const MIN_TWO_ROW_HEIGHT = 700;
+
+/** The parts of the board that controls cover, in points. */
+export interface BoardInsets {
+  bottom: number;
+  right: number;
+}
+
+interface PanelMetrics {
+  /** On the bottom edge, above the toolbar, or beside the canvas. */
+  placement: 'sheet' | 'floating' | 'side';
+  width: number;
+  bottom: number;
+}
+
+interface EditorMetrics {
+  isToolbarFloating: boolean;
+  /** Distance from the window's bottom edge to the toolbar's. */
+  toolbarBottom: number;
+  /** Rows above the toolbar. With none, the selection bar sits in the header. */
+  dockRowCount: number;
+  dockHeight: number;
+  panel: PanelMetrics;
+}
+
+/** Positions the editor's controls for the current window. */
+export function useEditorMetrics(): EditorMetrics {
+  const { width, height, widthClass, isShort } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const isToolbarFloating = widthClass !== 'compact';
+  const toolbarBottom = isToolbarFloating ? Math.max(insets.bottom, GAP) : insets.bottom;
+  const dockRowCount = Number(!isShort) + Number(height >= MIN_TWO_ROW_HEIGHT);
+
+  function getPanelMetrics(): PanelMetrics {
+    if (isShort) {
+      const sideWidth = Math.min(MAX_SIDE_PANEL_WIDTH, Math.max(width / 2, 320));
+      return { placement: 'side', width: sideWidth, bottom: Math.max(insets.bottom, GAP) };
+    }
+    if (isToolbarFloating) {
+      const bottom = toolbarBottom + TOOLBAR_HEIGHT + GAP;
+      return { placement: 'floating', width: FLOATING_PANEL_WIDTH, bottom };
+    }
+    return { placement: 'sheet', width, bottom: 0 };
+  }
+
+  return {
+    isToolbarFloating,
+    toolbarBottom,
+    dockRowCount,
+    dockHeight: toolbarBottom + TOOLBAR_HEIGHT + dockRowCount * DOCK_ROW_HEIGHT,
+    panel: getPanelMetrics(),
+  };
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+
+export function ShelfScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenHeader />
+    </Screen>
+  );
+}
