@@ -1,0 +1,17 @@
+const { configure } = require('@testing-library/react-native');
+
+require('react-native-reanimated').setUpTests();
+require('./mockFontLoading');
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock('@shopify/react-native-skia/lib/module/skia/NativeSetup', () => ({}));
+jest.mock('@shopify/react-native-skia', () => ({
+  ...require('@shopify/react-native-skia/lib/module/mock').Mock(global.CanvasKit),
+  // The library's mock stubs drawAsPicture; export needs the real one.
+  ...require('@shopify/react-native-skia/lib/module/renderer/Offscreen'),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
