@@ -8,6 +8,7 @@ export function useAsyncValue<T>(loadValue: () => Promise<T>): [AsyncValue<T>, (
   const [state, setState] = useState<AsyncValue<T>>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(0);
 
+  // biome-ignore lint/correctness/useExhaustiveDependencies: attemptCount triggers the retry.
   useEffect(() => {
     let isCurrent = true;
     setState((previous) => (previous.status === 'loading' ? previous : { status: 'loading' }));
