@@ -16,6 +16,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e' },
     { name: 'screenshots', testDir: 'screenshots' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
   ],
   webServer: {
     command: `sirv dev/dist --dev --quiet --port ${PREVIEW_PORT}`,

@@ -5,6 +5,7 @@ import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { Project } from '@/document/schema';
+import { ViewportProvider } from '@/features/editor/canvas/ViewportProvider';
 import { EditorWorkspace } from '@/features/editor/EditorWorkspace';
 import { EditorContext } from '@/features/editor/useEditor';
 import { useEditorLifecycle } from '@/features/editor/useEditorLifecycle';
@@ -15,7 +16,9 @@ import { useSystems } from '@/hooks/useSystems';
 function OpenEditor({ project }: { project: Project }): ReactNode {
   return (
     <EditorContext value={useEditorLifecycle(project)}>
-      <EditorWorkspace />
+      <ViewportProvider>
+        <EditorWorkspace />
+      </ViewportProvider>
     </EditorContext>
   );
 }
