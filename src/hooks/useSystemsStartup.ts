@@ -5,11 +5,12 @@ import type { Systems } from '@/systems/createSystems';
 export function useSystemsStartup(systems: Systems): boolean {
   const [isLoaded, setIsLoaded] = useState(false);
   useEffect(() => {
-    const { services, entitlement, projects, settings } = systems;
+    const { services, entitlement, projects, settings, shelf } = systems;
     void Promise.all([
       entitlement.refreshEntitlement(),
       projects.loadProjectList(),
       settings.loadSettings(),
+      shelf.loadShelf(),
     ]).then(() => setIsLoaded(true));
     return services.billing.addChangeListener(entitlement.refreshEntitlement);
   }, [systems]);

@@ -1,0 +1,83 @@
+import type { Frame, Project } from '@/document/schema';
+import { isLibraryAsset } from '@/services/assetUri';
+import type { Services } from '@/services/Services';
+import { getKeysWithPrefix, PROJECT_KEY_PREFIX, SHELF_KEY_PREFIX } from '@/systems/storageKeys';
+import { runBestEffort } from '@/utils/runBestEffort';
+
+/** Written before each reference scan. Storage that does not list it is failing, not empty. */
+const SENTINEL_KEY = 'sentinel';
+
+export interface FileStore {
+  /** Protects `paths`, including later additions, until the returned function is called. */
+  retainFiles(paths: ReadonlySet<string>): () => void;
+  /** Deletes each of `paths` that nothing refers to. After a storage error it deletes none. */
+  releaseFiles(paths: string[]): Promise<void>;
+}
+
+function getFrameAssetRefs(frame: Frame): string[] {
+  switch (frame.kind) {
+    case 'photo':
+      return [frame.assetRef];
+    case 'sticker':
+      return [frame.localPath];
+    case 'text':
+      return [];
+  }
+}
+
+/** Returns the app storage paths of a project's photos, stickers and background. */
+export function getContentPaths({ frames, background }: Project): string[] {
+  const assetRefs = frames.flatMap(getFrameAssetRefs);
+  if (background.type === 'photo' || background.type === 'search') {
+    assetRefs.push(background.value);
+  }
+  return [...new Set(assetRefs)].filter((assetRef) => !isLibraryAsset(assetRef));
+}
+
+export function createFileStore({ fileStorage, keyValueStorage }: Services): FileStore {
+  const retainedPathSets = new Set<ReadonlySet<string>>();
+
+  async function readRequiredValue(key: string): Promise<string> {
+    const value = await keyValueStorage.getItem(key);
+    if (value === null) {
+      throw new Error(`key ${key} is listed but has no value`);
+    }
+    return value;
+  }
+
+  async function readReferringValues(): Promise<string[]> {
+    if ((await keyValueStorage.getItem(SENTINEL_KEY)) === null) {
+      await keyValueStorage.setItem(SENTINEL_KEY, 'true');
+    }
+    const prefixes = [SENTINEL_KEY, PROJECT_KEY_PREFIX, SHELF_KEY_PREFIX];
+    const keys = await getKeysWithPrefix(keyValueStorage, ...prefixes);
+    if (!keys.includes(SENTINEL_KEY)) {
+      throw new Error(`key ${SENTINEL_KEY} is stored but not listed`);
+    }
+    return Promise.all(keys.map(readRequiredValue));
+  }
+
+  async function deleteUnreferencedFiles(paths: string[]): Promise<void> {
+    const values = await readReferringValues();
+    for (const path of paths) {
+      // A text search also finds the references of corrupt and newer-version projects.
+      const isStored = values.some((value) => value.includes(path));
+      const isRetained = [...retainedPathSets].some((pathSet) => pathSet.has(path));
+      if (!isStored && !isRetained) {
+        await fileStorage.deleteFile(path);
+      }
+    }
+  }
+
+  return {
+    retainFiles(paths) {
+      retainedPathSets.add(paths);
+      return () => retainedPathSets.delete(paths);
+    },
+    async releaseFiles(paths) {
+      if (paths.length > 0) {
+        await runBestEffort(`release paths ${paths}`, () => deleteUnreferencedFiles(paths));
+      }
+    },
+  };
+}
