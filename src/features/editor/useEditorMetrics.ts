@@ -22,6 +22,8 @@ interface PanelMetrics {
   /** On the bottom edge, above the toolbar, or beside the canvas. */
   placement: 'sheet' | 'floating' | 'side';
   width: number;
+  /** Distances from the window's edges. */
+  right: number;
   bottom: number;
 }
 
@@ -46,13 +48,15 @@ export function useEditorMetrics(): EditorMetrics {
   function getPanelMetrics(): PanelMetrics {
     if (isShort) {
       const sideWidth = Math.min(MAX_SIDE_PANEL_WIDTH, Math.max(width / 2, 320));
-      return { placement: 'side', width: sideWidth, bottom: Math.max(insets.bottom, GAP) };
+      const right = Math.max(insets.right, GAP);
+      return { placement: 'side', width: sideWidth, right, bottom: Math.max(insets.bottom, GAP) };
     }
     if (isToolbarFloating) {
       const bottom = toolbarBottom + TOOLBAR_HEIGHT + GAP;
-      return { placement: 'floating', width: FLOATING_PANEL_WIDTH, bottom };
+      const right = (width - FLOATING_PANEL_WIDTH) / 2;
+      return { placement: 'floating', width: FLOATING_PANEL_WIDTH, right, bottom };
     }
-    return { placement: 'sheet', width, bottom: 0 };
+    return { placement: 'sheet', width, right: 0, bottom: 0 };
   }
 
   return {

@@ -1,7 +1,6 @@
 import { useValue } from '@legendapp/state/react';
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/Backdrop';
 import { SHEET_HANDLE_HEIGHT, Sheet } from '@/components/Sheet';
 import { AdjustPanel } from '@/features/editor/panels/adjust/AdjustPanel';
@@ -44,8 +43,7 @@ interface DisplayedPanel {
 export function PanelHost({ onHeightChange }: { onHeightChange(height: number): void }): ReactNode {
   const editor = useEditor();
   const activePanel = useValue(editor.activePanel$);
-  const { placement, width, bottom } = useEditorMetrics().panel;
-  const insets = useSafeAreaInsets();
+  const { placement, width, right, bottom } = useEditorMetrics().panel;
   const [displayed, setDisplayed] = useState<DisplayedPanel | null>(null);
 
   if (activePanel === null && displayed?.isOpen) {
@@ -74,8 +72,8 @@ export function PanelHost({ onHeightChange }: { onHeightChange(height: number): 
       <View
         pointerEvents={displayed.isOpen ? 'box-none' : 'none'}
         aria-hidden={!displayed.isOpen}
-        className="absolute inset-y-0 self-center"
-        style={{ width, right: placement === 'side' ? Math.max(insets.right, 8) : undefined }}
+        className="absolute inset-y-0"
+        style={{ width, right }}
       >
         <Sheet
           key={displayed.sheetKey}
