@@ -3,6 +3,7 @@ import canvasKitAsset from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
 import { createElement } from 'react';
+import { mountControlsPanel } from './controlsPanel';
 import { createDevControls } from './devControls';
 import { createPreviewDevice } from './previewDevice';
 import { installPhoneApis } from './stand-ins/phoneApis';
@@ -14,6 +15,9 @@ async function startPreview(): Promise<void> {
     installPhoneApis(),
   ]);
   globalThis.devControls = createDevControls(device);
+  if (new URLSearchParams(location.search).has('controls')) {
+    mountControlsPanel(devControls, device);
+  }
   // Skia reads CanvasKit when its module is evaluated, so the app loads after it.
   const { App }: typeof import('@/App') = require('@/App');
   registerRootComponent(() => createElement(App, { services: device.services }));

@@ -25,6 +25,28 @@
       #root * {
         scrollbar-width: none;
       }
+      aside {
+        display: flex;
+        flex-direction: column;
+        gap: 14px;
+        width: 240px;
+        padding: 0 20px 20px;
+        overflow-y: auto;
+        border-left: 1px solid #333;
+        background: #1e1e20;
+        color: #eee;
+        color-scheme: dark;
+        font:
+          13px Roboto,
+          sans-serif;
+      }
+      aside label {
+        display: grid;
+        gap: 6px;
+      }
+      aside :is(select, button) {
+        padding: 6px;
+      }
     </style>
   </head>
   <body>

@@ -9,12 +9,11 @@ import { Icon } from '@/components/Icon';
 import { MotionView } from '@/components/MotionView';
 import { Text } from '@/components/Text';
 import type { ToastRequest } from '@/systems/feedback';
+import { HEADER_HEIGHT } from '@/theme/dimensions';
 import { FLOATING_SHADOW } from '@/theme/shadows';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
-/** The toast sits below the header, so that it never covers Back or Undo. */
-const HEADER_HEIGHT = 56;
 
 const TONE_ICONS = {
   neutral: { icon: Info, color: 'content-muted' },
@@ -27,6 +26,7 @@ interface ToastProps {
   onDismiss(): void;
 }
 
+/** Sits below the header, so that it never covers Back or Undo. */
 export function Toast({ request, onDismiss }: ToastProps): ReactNode {
   const { message, tone = 'neutral', action } = request;
   const { top } = useSafeAreaInsets();

@@ -1,0 +1,2 @@
+/** Height of every screen's header row, in points. */
+export const HEADER_HEIGHT = 56;
