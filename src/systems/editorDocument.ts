@@ -28,6 +28,10 @@ function hasSameContent(first: Project, second: Project): boolean {
   return isEqual(first, { ...second, updatedAt: first.updatedAt });
 }
 
+function stampProject(project: Project): Project {
+  return { ...project, updatedAt: new Date().toISOString() };
+}
+
 /** Holds the open project and its undo history. */
 export function createEditorDocument(initialProject: Project): EditorDocument {
   const project$ = observablePrimitive(initialProject);
@@ -36,30 +40,36 @@ export function createEditorDocument(initialProject: Project): EditorDocument {
   let history = createHistory(initialProject);
 
   function publishProject(project: Project): void {
-    const hasPreview = !hasSameContent(project, history.present);
+    const hasPreview = project !== history.present;
     batch(() => {
-      if (!hasSameContent(project, project$.peek())) {
-        project$.set({ ...project, updatedAt: new Date().toISOString() });
-      }
+      project$.set(project);
       canUndo$.set(hasPreview || history.past.length > 0);
       canRedo$.set(!hasPreview && history.future.length > 0);
     });
   }
 
   function commitPreview(): void {
-    if (!hasSameContent(project$.peek(), history.present)) {
+    if (project$.peek() !== history.present) {
       history = pushHistory(history, project$.peek());
     }
   }
 
   function previewEdit(edit: ProjectEdit): void {
-    publishProject(edit(project$.peek()));
+    const project = edit(project$.peek());
+    if (hasSameContent(project, history.present)) {
+      publishProject(history.present);
+    } else if (!hasSameContent(project, project$.peek())) {
+      publishProject(stampProject(project));
+    }
   }
 
   function stepHistory(step: (history: History) => History): void {
     commitPreview();
-    history = step(history);
-    publishProject(history.present);
+    const nextHistory = step(history);
+    if (nextHistory !== history) {
+      history = { ...nextHistory, present: stampProject(nextHistory.present) };
+      publishProject(history.present);
+    }
   }
 
   return {
