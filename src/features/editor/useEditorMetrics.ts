@@ -1,7 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-export const HEADER_HEIGHT = 56;
 export const TOOLBAR_HEIGHT = 64;
 /** Height of the selection bar's row and of the slide strip's. */
 export const DOCK_ROW_HEIGHT = 72;

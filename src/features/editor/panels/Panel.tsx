@@ -5,9 +5,10 @@ import { Button } from '@/components/Button';
 import { SHEET_HANDLE_HEIGHT } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useEditor } from '@/features/editor/useEditor';
-import { HEADER_HEIGHT, useEditorMetrics } from '@/features/editor/useEditorMetrics';
+import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { HEADER_HEIGHT } from '@/theme/dimensions';
 
 /**
  * - `controls` is as tall as its content, which scrolls once the canvas would get too small.
