@@ -46,6 +46,21 @@ const pixelCountSchema = z.int().positive();
 /** A rectangle in the upright, unmirrored photo, normalized to 0..1 from its top left. */
 const boxSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
 
+/** The area that a template gave a photo. Spacing and margin changes are applied to it. */
+const layoutCellSchema = z.object({
+  /** In slide widths. */
+  left: z.number(),
+  right: z.number(),
+  /** In slide heights. */
+  top: z.number(),
+  bottom: z.number(),
+  /** The range of slides that the margin surrounds. */
+  firstSlideIndex: z.int().min(0),
+  lastSlideIndex: z.int().min(0),
+  /** True when spacing and margin do not apply. */
+  isFullBleed: z.boolean(),
+});
+
 const frameBaseSchema = z.object({
   id: z.string().min(1),
   /** Center, in slide widths. */
@@ -89,6 +104,7 @@ const photoFrameSchema = frameBaseSchema.extend({
   /** In pt. */
   cornerRadius: z.number().min(0).max(MAX_CORNER_RADIUS_PT).default(0),
   shadowIntensity: percentSchema.default(0),
+  layoutCell: layoutCellSchema.optional(),
 });
 
 const textFrameSchema = frameBaseSchema.extend({
@@ -165,6 +181,7 @@ export type Project = z.infer<typeof projectSchema>;
 export type Background = z.infer<typeof backgroundSchema>;
 export type Box = z.infer<typeof boxSchema>;
 export type Frame = z.infer<typeof frameSchema>;
+export type LayoutCell = z.infer<typeof layoutCellSchema>;
 export type PhotoSource = z.infer<typeof photoSourceSchema>;
 export type PhotoFrame = z.infer<typeof photoFrameSchema>;
 export type TextFrame = z.infer<typeof textFrameSchema>;
