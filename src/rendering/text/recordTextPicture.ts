@@ -10,7 +10,7 @@ import {
   StrokeJoin,
 } from '@shopify/react-native-skia';
 import { SLIDE_WIDTH_PX } from '@/document/formats';
-import type { TextFrame } from '@/document/schema';
+import type { TextFace, TextFrame } from '@/document/schema';
 import type { SceneFonts } from '@/rendering/text/SceneFonts';
 import { getBackingPolygons } from '@/rendering/text/textBacking';
 import {
@@ -18,12 +18,13 @@ import {
   getLayoutScale,
   getTextOverflow,
   LAYOUT_FONT_SIZE,
-  TEXT_PADDING,
 } from '@/rendering/text/textLayout';
 
 // Lengths are in layout units, so they scale with the text.
 const BACKING_RADIUS = 52;
 const SHADOW = { offsetY: 6, sigma: 14, color: 'rgba(0, 0, 0, 0.62)' };
+/** Centers the letters of faces whose metrics place them low or high in the line. */
+const BASELINE_SHIFTS: Partial<Record<TextFace, number>> = { bundledSerif: -16, bundledScript: 10 };
 
 function drawBacking(canvas: SkCanvas, paragraph: SkParagraph, color: string): void {
   'worklet';
@@ -88,6 +89,7 @@ export function recordTextPicture(frame: TextFrame, fonts: SceneFonts): SkPictur
   if (frame.backingColor !== null) {
     drawBacking(canvas, paragraph, frame.backingColor);
   }
+  canvas.translate(0, BASELINE_SHIFTS[frame.face] ?? 0);
   if (frame.outlineWidth > 0) {
     drawOutline(canvas, frame, fonts);
   }
