@@ -1,43 +1,55 @@
 import type { BlobStore } from '@test/fakes/BlobStore';
 import { assertUriAccess } from '@test/fakes/FakePhotoLibrary';
 import sharp from 'sharp';
-import type { PhotoDecoder, PhotoInfo } from '@/services/PhotoDecoder';
+import type { PhotoDecoder } from '@/services/PhotoDecoder';
 import { ServiceError } from '@/services/ServiceError';
+
+function premultiplyAlpha(data: Uint8Array): Uint8Array {
+  for (let offset = 0; offset < data.length; offset += 4) {
+    const alpha = data[offset + 3];
+    for (let channel = 0; alpha < 255 && channel < 3; channel += 1) {
+      data[offset + channel] = Math.round((data[offset + channel] * alpha) / 255);
+    }
+  }
+  return data;
+}
 
 /** Decodes with sharp, so it runs in Node only. */
 export function createFakePhotoDecoder({ readUri }: Pick<BlobStore, 'readUri'>): PhotoDecoder {
-  async function getInfo(uri: string): Promise<PhotoInfo> {
+  async function decodeFile<T>(uri: string, decode: (bytes: Uint8Array) => Promise<T>): Promise<T> {
     assertUriAccess(uri);
-    const bytes = await readUri(uri);
-    try {
-      const { autoOrient } = await sharp(bytes).metadata();
-      return { ...autoOrient, byteCount: bytes.length };
-    } catch (cause) {
+    return decode(await readUri(uri)).catch((cause: unknown) => {
       throw new ServiceError('unsupported-file', `uri ${uri} is not a supported image`, { cause });
-    }
+    });
   }
 
   return {
-    getInfo,
-    async decodeRegion(uri, region, { width, height }) {
-      const source = await getInfo(uri);
-      const scaleX = width / region.width;
-      const scaleY = height / region.height;
-      const data = await sharp(await readUri(uri), { autoOrient: true })
-        .resize(Math.round(source.width * scaleX), Math.round(source.height * scaleY), {
-          fit: 'fill',
-        })
-        .extract({
-          left: Math.round(region.x * scaleX),
-          top: Math.round(region.y * scaleY),
-          width,
-          height,
-        })
-        .toColorspace('srgb')
-        .ensureAlpha()
-        .raw()
-        .toBuffer();
-      return { width, height, data: new Uint8Array(data) };
-    },
+    getInfo: (uri) =>
+      decodeFile(uri, async (bytes) => {
+        const { autoOrient } = await sharp(bytes, { limitInputPixels: false }).metadata();
+        return { ...autoOrient, byteCount: bytes.length };
+      }),
+    decodeRegion: (uri, region, { width, height }) =>
+      decodeFile(uri, async (bytes) => {
+        const image = sharp(bytes, { autoOrient: true });
+        const source = (await image.metadata()).autoOrient;
+        const scaleX = width / region.width;
+        const scaleY = height / region.height;
+        const data = await image
+          .resize(Math.round(source.width * scaleX), Math.round(source.height * scaleY), {
+            fit: 'fill',
+          })
+          .extract({
+            left: Math.round(region.x * scaleX),
+            top: Math.round(region.y * scaleY),
+            width,
+            height,
+          })
+          .toColorspace('srgb')
+          .ensureAlpha()
+          .raw()
+          .toBuffer();
+        return { width, height, data: premultiplyAlpha(new Uint8Array(data)) };
+      }),
   };
 }

@@ -1,0 +1,32 @@
+import { createPicture, Picture } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import type { Frame, PhotoFrame, StickerFrame } from '@/document/schema';
+import { drawImageFrame } from '@/rendering/drawImageFrame';
+import type { Bitmap, LiveAdjustment } from '@/rendering/sceneTypes';
+
+interface LiveImageNodeProps {
+  frame: PhotoFrame | StickerFrame;
+  bitmaps: readonly Bitmap[] | undefined;
+  liveFrame: SharedValue<Frame> | undefined;
+  liveAdjustment: SharedValue<LiveAdjustment | null> | undefined;
+}
+
+/** Records the frame again, on the UI thread, whenever one of its shared values changes. */
+export function LiveImageNode({
+  frame,
+  bitmaps,
+  liveFrame,
+  liveAdjustment,
+}: LiveImageNodeProps): ReactNode {
+  const picture = useDerivedValue(() => {
+    const latest = liveFrame?.get();
+    // The shared value can hold another frame while the selection changes.
+    const current = latest?.id === frame.id && latest.kind !== 'text' ? latest : frame;
+    const adjustment = liveAdjustment?.get();
+    const isAdjusted = adjustment && (adjustment.frameId ?? frame.id) === frame.id;
+    const adjusted = isAdjusted ? { ...current, ...adjustment.values } : current;
+    return createPicture((canvas) => drawImageFrame(canvas, adjusted, bitmaps));
+  });
+  return <Picture picture={picture} />;
+}

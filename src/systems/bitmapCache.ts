@@ -1,0 +1,145 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import pLimit from 'p-limit';
+import { getRegionByteCount, getTotalByteCount } from '@/rendering/imageLayers';
+import type { Bitmap, ImageRegion } from '@/rendering/sceneTypes';
+import type { BitmapRequest } from '@/rendering/screenBitmaps';
+import { getErrorCode, type ServiceErrorCode } from '@/services/ServiceError';
+import { type BitmapSnapshot, EMPTY_SNAPSHOT, updateSnapshot } from '@/systems/bitmapSnapshot';
+
+const DECODE_CONCURRENCY = 2;
+const MAX_UNUSED_BYTE_COUNT = 32_000_000;
+/**
+ * A Skia canvas renders after its parent commits, and its UI thread stops later still. Until then
+ * it can record with the previous bitmaps, and recording a disposed image throws.
+ */
+const DISPOSAL_DELAY_MS = 1000;
+
+interface Entry extends Pick<BitmapRequest, 'region' | 'isDetail'> {
+  key: string;
+  bitmap?: Bitmap;
+  errorCode?: ServiceErrorCode;
+}
+
+interface Subscription {
+  requests: BitmapRequest[];
+  listener(snapshot: BitmapSnapshot): void;
+  snapshot: BitmapSnapshot;
+  usedEntries: Entry[];
+}
+
+export interface BitmapCache {
+  /**
+   * Decodes `requests` and reports each change, starting with what is cached. Reported bitmaps
+   * stay valid until the returned unsubscribe function is called.
+   */
+  subscribeToBitmaps(requests: BitmapRequest[], listener: Subscription['listener']): () => void;
+  getCachedAssetRefs(): string[];
+  /** Decodes the failed entries again, and every entry of `changedAssetRefs`. */
+  reloadBitmaps(changedAssetRefs: string[]): void;
+}
+
+export function createBitmapCache(
+  decodeRegion: (region: ImageRegion) => Promise<SkImage>
+): BitmapCache {
+  /** Least recently requested first. */
+  const entries = new Map<string, Entry>();
+  const subscriptions = new Set<Subscription>();
+  const limitDecode = pLimit(DECODE_CONCURRENCY);
+
+  function isEntryUsed(entry: Entry): boolean {
+    return [...subscriptions].some(({ usedEntries }) => usedEntries.includes(entry));
+  }
+
+  function removeEntry({ key, bitmap }: Entry): void {
+    entries.delete(key);
+    if (bitmap) {
+      setTimeout(() => bitmap.image.dispose(), DISPOSAL_DELAY_MS);
+    }
+  }
+
+  function getSettledEntries(): Entry[] {
+    return [...entries.values()].filter((entry) => entry.bitmap || entry.errorCode);
+  }
+
+  function evictUnusedEntries(): void {
+    const unusedEntries = getSettledEntries().filter((entry) => !isEntryUsed(entry));
+    let byteCount = getTotalByteCount(unusedEntries);
+    for (const entry of unusedEntries) {
+      if (entry.errorCode || byteCount > MAX_UNUSED_BYTE_COUNT) {
+        removeEntry(entry);
+        byteCount -= getRegionByteCount(entry.region);
+      }
+    }
+  }
+
+  async function loadEntry(entry: Entry): Promise<void> {
+    if (!isEntryUsed(entry)) {
+      removeEntry(entry);
+      return;
+    }
+    const { region } = entry;
+    try {
+      entry.bitmap = { image: await decodeRegion(region), region, sampling: 'linear' };
+    } catch (error) {
+      entry.errorCode = getErrorCode(error);
+    }
+    subscriptions.forEach(refreshSubscription);
+    evictUnusedEntries();
+  }
+
+  function requestEntry({ region, isDetail }: BitmapRequest): Entry {
+    const key = JSON.stringify(region);
+    const entry = entries.get(key) ?? { key, region, isDetail };
+    if (!entries.delete(key)) {
+      void limitDecode(loadEntry, entry);
+    }
+    entries.set(key, entry);
+    return entry;
+  }
+
+  /** Returns the sharpest other size of a loading entry, to draw in the meantime. */
+  function findFallbackEntry({ region, isDetail }: Entry): Entry | undefined {
+    return [...entries.values()]
+      .filter((other) => other.bitmap && other.isDetail === isDetail)
+      .filter((other) => other.region.assetRef === region.assetRef)
+      .sort((first, second) => first.region.scaledSize.width - second.region.scaledSize.width)
+      .at(-1);
+  }
+
+  function refreshSubscription(subscription: Subscription): void {
+    subscription.usedEntries = [];
+    const results = subscription.requests.map((request) => {
+      const entry = requestEntry(request);
+      const isLoading = !entry.bitmap && !entry.errorCode;
+      const drawnEntry = (isLoading && findFallbackEntry(entry)) || entry;
+      subscription.usedEntries.push(entry, drawnEntry);
+      return { request, isLoading, bitmap: drawnEntry.bitmap, errorCode: entry.errorCode };
+    });
+    const snapshot = updateSnapshot(subscription.snapshot, results);
+    if (snapshot !== subscription.snapshot) {
+      subscription.snapshot = snapshot;
+      subscription.listener(snapshot);
+    }
+  }
+
+  return {
+    subscribeToBitmaps(requests, listener) {
+      const subscription = { requests, listener, snapshot: EMPTY_SNAPSHOT, usedEntries: [] };
+      subscriptions.add(subscription);
+      listener(EMPTY_SNAPSHOT);
+      refreshSubscription(subscription);
+      return () => {
+        subscriptions.delete(subscription);
+        // A view that changes its requests subscribes again first, and so keeps its bitmaps.
+        queueMicrotask(evictUnusedEntries);
+      };
+    },
+    getCachedAssetRefs: () => [...entries.values()].map(({ region }) => region.assetRef),
+    reloadBitmaps(changedAssetRefs) {
+      getSettledEntries()
+        .filter(({ region, errorCode }) => errorCode || changedAssetRefs.includes(region.assetRef))
+        .forEach(removeEntry);
+      subscriptions.forEach(refreshSubscription);
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import { createSceneView } from '@/rendering/renderSceneImage';
+import type { SceneDocument } from '@/rendering/sceneTypes';
+import { getSingleSlideRange } from '@/rendering/slideRange';
+import type { FontStore } from '@/systems/fonts';
+import type { ImageStore } from '@/systems/images';
+
+const THUMBNAIL_WIDTH_PX = 540;
+
+/** Returns the first slide as a JPEG. */
+export async function renderProjectThumbnail(
+  { images, fonts }: { images: ImageStore; fonts: FontStore },
+  project: SceneDocument
+): Promise<Uint8Array> {
+  const view = createSceneView(project, getSingleSlideRange(0), THUMBNAIL_WIDTH_PX);
+  return (await images.thumbnails.renderThumbnail(view, fonts)).jpegBytes;
+}

@@ -1,0 +1,82 @@
+import { fromByteArray } from 'base64-js';
+import pLimit from 'p-limit';
+import { encodeJpeg } from '@/rendering/encodeJpeg';
+import { renderSceneImage, type SceneView } from '@/rendering/renderSceneImage';
+import { getBitmapRequests } from '@/rendering/screenBitmaps';
+import type { BitmapCache } from '@/systems/bitmapCache';
+import type { BitmapSnapshot } from '@/systems/bitmapSnapshot';
+import type { FontStore } from '@/systems/fonts';
+import { loadDocumentFonts } from '@/systems/loadDocumentFonts';
+
+const JPEG_QUALITY = 90;
+const MAX_CACHED_URI_COUNT = 80;
+
+interface Thumbnail {
+  jpegBytes: Uint8Array;
+  hasPlaceholder: boolean;
+}
+
+export interface ThumbnailStore {
+  renderThumbnail(view: SceneView, fonts: FontStore): Promise<Thumbnail>;
+  getCachedUri(view: SceneView): string | undefined;
+  /** Queues a render. Resolves with a data URI, or undefined if aborted before it starts. */
+  loadUri(view: SceneView, fonts: FontStore, signal: AbortSignal): Promise<string | undefined>;
+  clearCachedUris(): void;
+}
+
+export function createThumbnailStore({ subscribeToBitmaps }: BitmapCache): ThumbnailStore {
+  /** Oldest first. */
+  const cachedUris = new Map<string, string>();
+  const limitRender = pLimit(1);
+
+  async function renderThumbnail(view: SceneView, fontStore: FontStore): Promise<Thumbnail> {
+    const { document, range, widthPx } = view;
+    const fonts = await loadDocumentFonts(fontStore, document);
+    const pixelsPerSlide = widthPx / (range.endIndex - range.startIndex + 1);
+    const requests = getBitmapRequests(document, { pixelsPerSlide, visibleSlideRange: range });
+    let unsubscribe: (() => void) | undefined;
+    try {
+      const { bitmaps, assetErrors } = await new Promise<BitmapSnapshot>((resolve) => {
+        unsubscribe = subscribeToBitmaps(requests, (snapshot) => {
+          if (!snapshot.isLoading) {
+            resolve(snapshot);
+          }
+        });
+      });
+      const image = await renderSceneImage(view, { bitmaps, fonts });
+      return { jpegBytes: encodeJpeg(image, JPEG_QUALITY), hasPlaceholder: assetErrors.size > 0 };
+    } finally {
+      unsubscribe?.();
+    }
+  }
+
+  function getCachedUri(view: SceneView): string | undefined {
+    return cachedUris.get(JSON.stringify(view));
+  }
+
+  async function renderUri(view: SceneView, fonts: FontStore): Promise<string> {
+    const { jpegBytes, hasPlaceholder } = await renderThumbnail(view, fonts);
+    const uri = `data:image/jpeg;base64,${fromByteArray(jpegBytes)}`;
+    if (!hasPlaceholder) {
+      cachedUris.set(JSON.stringify(view), uri);
+    }
+    if (cachedUris.size > MAX_CACHED_URI_COUNT) {
+      const [oldestKey] = cachedUris.keys();
+      cachedUris.delete(oldestKey);
+    }
+    return uri;
+  }
+
+  return {
+    renderThumbnail,
+    getCachedUri,
+    loadUri: async (view, fonts, signal) =>
+      getCachedUri(view) ??
+      limitRender(async () => {
+        // A render blocks JavaScript, so pending input and layout run first.
+        await new Promise((resolve) => setTimeout(resolve, 0));
+        return signal.aborted ? undefined : (getCachedUri(view) ?? renderUri(view, fonts));
+      }),
+    clearCachedUris: () => cachedUris.clear(),
+  };
+}
