@@ -41,6 +41,11 @@ function useMaxPanelHeight(variant: PanelVariant, keyboardHeight: number): numbe
   return Math.round(variant === 'modal' ? panelHeight : Math.min(panelHeight, MAX_PANEL_HEIGHT));
 }
 
+/** Returns the width of a panel's body, inside its gutters. */
+export function usePanelContentWidth(): number {
+  return useEditorMetrics().panel.width - 32;
+}
+
 interface PanelProps {
   title: string;
   variant?: PanelVariant;
