@@ -1,6 +1,7 @@
 import { createFakeServices, type FakeServices } from '@test/fakes/FakeServices';
 import { readSamplePhoto, SAMPLE_FILE_NAMES } from '@test/samplePhotos';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { Role } from 'react-native';
 import { App } from '@/App';
 import type { Project } from '@/document/schema';
 
@@ -24,9 +25,15 @@ export function resizeWindow(width: number, height: number): void {
   fireEvent(screen.getByTestId('window'), 'layout', { nativeEvent: { layout } });
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+export async function pressByRole(role: Role, name: string | RegExp): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+  });
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressByRole('button', name);
 }
 
 /** Renders the app on a 390×844 phone, at the Start screen. */
