@@ -1,18 +1,28 @@
 import { useEffect, useState } from 'react';
 import type { Systems } from '@/systems/createSystems';
+import { loadStoredState } from '@/systems/loadStoredState';
+import { runBestEffort } from '@/utils/runBestEffort';
+
+/** Starts the work that launch does not wait for. Returns the function that stops listening. */
+function startBackgroundWork({ services, entitlement, fonts, shares, shelf }: Systems): () => void {
+  const removeBillingListener = services.billing.addChangeListener(entitlement.refreshEntitlement);
+  const removeShareListener = services.shareReceiver.addShareListener(shares.importShare);
+  void entitlement.refreshEntitlement();
+  void shares.importShare();
+  void shelf.purgeRemovedItems();
+  void runBestEffort('preload the fonts', () => fonts.loadFonts([]));
+  return () => {
+    removeBillingListener();
+    removeShareListener();
+  };
+}
 
 /** Loads stored state and listens to the services. Returns true once the first screen can show. */
 export function useSystemsStartup(systems: Systems): boolean {
   const [isLoaded, setIsLoaded] = useState(false);
   useEffect(() => {
-    const { services, entitlement, projects, settings, shelf } = systems;
-    void Promise.all([
-      entitlement.refreshEntitlement(),
-      projects.loadProjectList(),
-      settings.loadSettings(),
-      shelf.loadShelf(),
-    ]).then(() => setIsLoaded(true));
-    return services.billing.addChangeListener(entitlement.refreshEntitlement);
+    void loadStoredState(systems).then(() => setIsLoaded(true));
   }, [systems]);
+  useEffect(() => (isLoaded ? startBackgroundWork(systems) : undefined), [isLoaded, systems]);
   return isLoaded;
 }

@@ -1,4 +1,5 @@
 import { type ObservablePrimitive, observablePrimitive } from '@legendapp/state';
+import pLimit from 'p-limit';
 import type { Project } from '@/document/schema';
 
 const AUTOSAVE_DELAY_MS = 1000;
@@ -17,6 +18,7 @@ export function startAutosave(
   saveProject: (project: Project) => Promise<void>
 ): Autosave {
   const hasSaveError$ = observablePrimitive(false);
+  const runSerially = pLimit(1);
   let storedProject = project$.peek();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
@@ -32,8 +34,12 @@ export function startAutosave(
     timer = undefined;
   }
 
-  async function flushAutosave(): Promise<boolean> {
+  function flushAutosave(): Promise<boolean> {
     cancelWrite();
+    return runSerially(writeLatestProject);
+  }
+
+  async function writeLatestProject(): Promise<boolean> {
     const project = project$.peek();
     try {
       if (project !== storedProject) {

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Entitlement, PurchaseResult } from '@/services/Billing';
 import type { Services } from '@/services/Services';
-import { readStoredValue } from '@/systems/storedValue';
+import { readStoredValue } from '@/systems/storedValues';
 import { runBestEffort } from '@/utils/runBestEffort';
 
 const ENTITLEMENT_KEY = 'entitlement';

@@ -1,11 +1,15 @@
 import type { Frame, Project } from '@/document/schema';
 import { isLibraryAsset } from '@/services/assetUri';
 import type { Services } from '@/services/Services';
-import { getKeysWithPrefix, PROJECT_KEY_PREFIX, SHELF_KEY_PREFIX } from '@/systems/storageKeys';
+import {
+  getKeysWithPrefix,
+  PROJECT_KEY_PREFIX,
+  readRequiredItem,
+  SHELF_KEY_PREFIX,
+} from '@/systems/storedValues';
 import { runBestEffort } from '@/utils/runBestEffort';
 
-/** Written before each reference scan. Storage that does not list it is failing, not empty. */
-const SENTINEL_KEY = 'sentinel';
+const PROBE_KEY = 'storageProbe';
 
 export interface FileStore {
   /** Protects `paths`, including later additions, until the returned function is called. */
@@ -37,24 +41,21 @@ export function getContentPaths({ frames, background }: Project): string[] {
 export function createFileStore({ fileStorage, keyValueStorage }: Services): FileStore {
   const retainedPathSets = new Set<ReadonlySet<string>>();
 
-  async function readRequiredValue(key: string): Promise<string> {
-    const value = await keyValueStorage.getItem(key);
-    if (value === null) {
-      throw new Error(`key ${key} is listed but has no value`);
+  /** Storage that failed to open can list no keys. Storage that works lists a key once written. */
+  async function assertStorageOpen(): Promise<void> {
+    if ((await keyValueStorage.getAllKeys()).length > 0) {
+      return;
     }
-    return value;
+    await keyValueStorage.setItem(PROBE_KEY, 'true');
+    if (!(await keyValueStorage.getAllKeys()).includes(PROBE_KEY)) {
+      throw new Error(`key ${PROBE_KEY} is stored but not listed`);
+    }
   }
 
   async function readReferringValues(): Promise<string[]> {
-    if ((await keyValueStorage.getItem(SENTINEL_KEY)) === null) {
-      await keyValueStorage.setItem(SENTINEL_KEY, 'true');
-    }
-    const prefixes = [SENTINEL_KEY, PROJECT_KEY_PREFIX, SHELF_KEY_PREFIX];
-    const keys = await getKeysWithPrefix(keyValueStorage, ...prefixes);
-    if (!keys.includes(SENTINEL_KEY)) {
-      throw new Error(`key ${SENTINEL_KEY} is stored but not listed`);
-    }
-    return Promise.all(keys.map(readRequiredValue));
+    await assertStorageOpen();
+    const keys = await getKeysWithPrefix(keyValueStorage, PROJECT_KEY_PREFIX, SHELF_KEY_PREFIX);
+    return Promise.all(keys.map((key) => readRequiredItem(keyValueStorage, key)));
   }
 
   async function deleteUnreferencedFiles(paths: string[]): Promise<void> {

@@ -10,7 +10,7 @@ import {
   type UnreadableReason,
 } from '@/document/serialization';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
-import { getKeysWithPrefix, PROJECT_KEY_PREFIX } from '@/systems/storageKeys';
+import { getKeysWithPrefix, PROJECT_KEY_PREFIX, readRequiredItem } from '@/systems/storedValues';
 
 export interface ProjectIndex {
   /** Most recently modified first. */
@@ -55,12 +55,8 @@ export function createProjectRepository(keyValueStorage: KeyValueStorage): Proje
     return { summaries: sortByRecency(summaries), unreadableReasons, isLoaded };
   }
 
-  async function readJson(projectId: string): Promise<string> {
-    const json = await keyValueStorage.getItem(PROJECT_KEY_PREFIX + projectId);
-    if (json === null) {
-      throw new Error(`projectId ${projectId} is not stored`);
-    }
-    return json;
+  function readJson(projectId: string): Promise<string> {
+    return readRequiredItem(keyValueStorage, PROJECT_KEY_PREFIX + projectId);
   }
 
   async function loadSummary(projectId: string): Promise<void> {

@@ -4,8 +4,7 @@ import { z } from 'zod';
 import type { Services } from '@/services/Services';
 import type { SharedFile } from '@/services/ShareReceiver';
 import type { FileStore } from '@/systems/files';
-import { getKeysWithPrefix, SHELF_KEY_PREFIX } from '@/systems/storageKeys';
-import { readStoredValue } from '@/systems/storedValue';
+import { getKeysWithPrefix, readStoredValue, SHELF_KEY_PREFIX } from '@/systems/storedValues';
 import { createId } from '@/utils/createId';
 import { runBestEffort } from '@/utils/runBestEffort';
 
@@ -75,7 +74,9 @@ export function createShelfStore(
   }
 
   function addItem(filePath: string): Promise<void> {
-    const addedAt = new Date().toISOString();
+    // Distinct times keep the order of one share, because storage lists its keys in any order.
+    const previousTimes = [...itemsById.values()].map((item) => Date.parse(item.addedAt));
+    const addedAt = new Date(Math.max(Date.now(), Math.max(...previousTimes) + 1)).toISOString();
     return writeItem({ id: createId(), filePath, addedAt, isRemoved: false });
   }
 
@@ -104,7 +105,7 @@ export function createShelfStore(
     try {
       await changeItems(() => addItem(filePath));
     } catch (error) {
-      await runBestEffort(`delete path ${filePath}`, () => fileStorage.deleteFile(filePath));
+      await files.releaseFiles([filePath]);
       throw error;
     }
   }
