@@ -1,11 +1,20 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { FormScreen } from '@/components/FormScreen';
+import { LicenseRow } from '@/features/settings/LicenseRow';
+import licenses from '@/features/settings/licenses.json';
+import { SettingsGroup } from '@/features/settings/SettingsGroup';
 
+/** `npm run licenses` generates licenses.json. */
 export function LicensesScreen(): ReactNode {
   return (
-    <Screen>
-      <ScreenHeader />
-    </Screen>
+    <FormScreen title="Licenses" subtitle="Frieze is made with this open work.">
+      {licenses.groups.map(({ title, entries }) => (
+        <SettingsGroup key={title} title={title}>
+          {entries.map(({ name, license, textIndex }) => (
+            <LicenseRow key={name} name={name} license={license} text={licenses.texts[textIndex]} />
+          ))}
+        </SettingsGroup>
+      ))}
+    </FormScreen>
   );
 }

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenTitle } from '@/components/ScreenTitle';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+
+interface FormScreenProps {
+  title: string;
+  subtitle?: string;
+  headerAction?: ReactNode;
+  children: ReactNode;
+}
+
+/** A titled, scrolling column at most 560 pt wide, whose end scrolls above the keyboard. */
+export function FormScreen({
+  title,
+  subtitle,
+  headerAction,
+  children,
+}: FormScreenProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  // `automaticallyAdjustKeyboardInsets` exists only on iOS.
+  const keyboardInset = Platform.OS === 'android' ? keyboardHeight : 0;
+  return (
+    <Screen>
+      <ScreenHeader trailing={headerAction} />
+      <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
+        <View
+          className="w-full max-w-[560px] self-center px-4"
+          style={{ paddingBottom: bottom + keyboardInset + 24 }}
+        >
+          <ScreenTitle title={title} subtitle={subtitle} />
+          <View className="gap-5">{children}</View>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

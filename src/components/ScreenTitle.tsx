@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+
+export function ScreenTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
+  return (
+    <View className="gap-0.5 pb-4">
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {subtitle !== undefined && <Text isMuted>{subtitle}</Text>}
+    </View>
+  );
+}
