@@ -1,7 +1,7 @@
 import { batch, type ObservablePrimitive, observablePrimitive } from '@legendapp/state';
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 import { findFrame } from '@/document/frameEdits';
-import type { Project } from '@/document/schema';
+import type { Project, TextFrame } from '@/document/schema';
 import type { LiveAdjustment } from '@/rendering/sceneTypes';
 import { type Autosave, startAutosave } from '@/systems/autosave';
 import { createEditorDocument, type EditorDocument } from '@/systems/editorDocument';
@@ -30,6 +30,8 @@ export interface Editor extends EditorDocument, Autosave {
   visibleSlideIndex$: ObservablePrimitive<number>;
   /** Incremented by `showSlide`; the canvas then scrolls to `visibleSlideIndex$`. */
   scrollRequestCount$: ObservablePrimitive<number>;
+  /** Drawn over the project but never stored: the prompt for text that is still empty. */
+  placeholderFrame$: ObservablePrimitive<TextFrame | null>;
   /** Overrides intensity or warmth during a slider drag, with no React render of the scene. */
   liveAdjustment: SharedValue<LiveAdjustment | null>;
   selectFrame(frameId: string | null): void;
@@ -83,6 +85,7 @@ export function createEditor(
     mode$,
     visibleSlideIndex$,
     scrollRequestCount$,
+    placeholderFrame$: observablePrimitive<TextFrame | null>(null),
     liveAdjustment: makeMutable<LiveAdjustment | null>(null),
     selectFrame,
     openPanel: setActivePanel,
