@@ -1,46 +1,59 @@
 import { assertUriAccess } from '@test/fakes/FakePhotoLibrary';
-import type { PhotoDecoder } from '@/services/PhotoDecoder';
+import { premultiplyAlpha } from '@test/fakes/premultiplyAlpha';
+import type { Size } from '@/document/geometry';
+import type { PhotoDecoder, PhotoInfo } from '@/services/PhotoDecoder';
 import { ServiceError } from '@/services/ServiceError';
 import type { BrowserBlobStore } from './browserBlobStore';
 
+/** The phone decoders also run two decodes at a time. */
+const WORKER_COUNT = 2;
+
+type WorkerReply = { buffer: ArrayBuffer; isOpaque: boolean } | { errorMessage: string };
+
+function createUnsupportedError(uri: string, cause: unknown): ServiceError {
+  return new ServiceError('unsupported-file', `uri ${uri} is not a supported image`, { cause });
+}
+
+/** An image element parses the header when it loads, and decodes pixels only when drawn. */
+function readUprightSize(uri: string): Promise<Size> {
+  return new Promise((resolve, reject) => {
+    const image = new Image();
+    image.onload = () => resolve({ width: image.naturalWidth, height: image.naturalHeight });
+    image.onerror = (event) => reject(createUnsupportedError(uri, event));
+    image.src = uri;
+  });
+}
+
 export function createBrowserPhotoDecoder({ getBlob }: BrowserBlobStore): PhotoDecoder {
-  async function decodeBitmap(uri: string): Promise<ImageBitmap> {
+  const uprightSizes = new WeakMap<Blob, Size>();
+  const workers = Array.from({ length: WORKER_COUNT }, () => new Worker('/photoDecoderWorker.js'));
+  let requestCount = 0;
+
+  async function getInfo(uri: string): Promise<PhotoInfo> {
     assertUriAccess(uri);
-    return createImageBitmap(getBlob(uri)).catch((cause: unknown) => {
-      throw new ServiceError('unsupported-file', `uri ${uri} is not a supported image`, { cause });
-    });
+    const blob = getBlob(uri);
+    const size = uprightSizes.get(blob) ?? (await readUprightSize(uri));
+    uprightSizes.set(blob, size);
+    return { ...size, byteCount: blob.size };
   }
 
   return {
-    async getInfo(uri) {
-      const bitmap = await decodeBitmap(uri);
-      const { width, height } = bitmap;
-      bitmap.close();
-      return { width, height, byteCount: getBlob(uri).size };
-    },
-    async decodeRegion(uri, region, { width, height }) {
-      const bitmap = await decodeBitmap(uri);
-      const context = new OffscreenCanvas(width, height).getContext('2d', {
-        willReadFrequently: true,
+    getInfo,
+    async decodeRegion(uri, region, outputSize) {
+      const sourceSize = await getInfo(uri);
+      const request = { blob: getBlob(uri), sourceSize, region, outputSize };
+      const { port1, port2 } = new MessageChannel();
+      requestCount += 1;
+      workers[requestCount % WORKER_COUNT].postMessage(request, [port2]);
+      const { data: reply } = await new Promise<MessageEvent<WorkerReply>>((resolve) => {
+        port1.onmessage = resolve;
       });
-      if (!context) {
-        throw new Error(`no 2d context for a canvas of ${width}x${height}`);
+      port1.close();
+      if ('errorMessage' in reply) {
+        throw createUnsupportedError(uri, reply.errorMessage);
       }
-      context.imageSmoothingQuality = 'high';
-      context.drawImage(
-        bitmap,
-        region.x,
-        region.y,
-        region.width,
-        region.height,
-        0,
-        0,
-        width,
-        height
-      );
-      bitmap.close();
-      const { data } = context.getImageData(0, 0, width, height);
-      return { width, height, data: new Uint8Array(data.buffer) };
+      const data = new Uint8Array(reply.buffer);
+      return { ...outputSize, data: reply.isOpaque ? data : premultiplyAlpha(data) };
     },
   };
 }

@@ -6,6 +6,7 @@ import {
   type SkImage,
   Skia,
   type SkPaint,
+  type SkPicture,
   type SkRRect,
 } from '@shopify/react-native-skia';
 import type { Rect, Size } from '@/document/geometry';
@@ -73,6 +74,16 @@ export function drawBitmaps(
     }
     canvas.restore();
   });
+}
+
+/** Unlike Skia's `createPicture`, this disposes its recorder. */
+export function recordPicture(drawContent: (canvas: SkCanvas) => void, bounds?: Rect): SkPicture {
+  'worklet';
+  const recorder = Skia.PictureRecorder();
+  drawContent(recorder.beginRecording(bounds));
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
 }
 
 /** Draws on the CPU, so it needs no GPU context. The caller disposes the image. */

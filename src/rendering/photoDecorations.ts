@@ -1,15 +1,15 @@
 import { BlurStyle, ClipOp, type SkCanvas, Skia, type SkRRect } from '@shopify/react-native-skia';
+import { getBorderInsets } from '@/document/border';
+import { SLIDE_WIDTH_PX } from '@/document/formats';
 import { type Rect, rotateVector } from '@/document/geometry';
 import type { PhotoFrame } from '@/document/schema';
 import { createPaint, createRoundedRect } from '@/rendering/drawing';
-import { expandRect, PIXELS_PER_POINT } from '@/rendering/pixelGeometry';
+import { expandRect } from '@/rendering/pixelGeometry';
 
 /** At full intensity, in export pixels. */
 const SHADOW = { sigma: 26, offsetY: 16, opacity: 0.55 };
 export const SHADOW_OVERFLOW_PX = 3 * SHADOW.sigma + SHADOW.offsetY;
 
-/** The side border of film, as a share of the top and bottom border. */
-const FILM_SIDE_RATIO = 0.3;
 /** As shares of the top border's height. */
 const SPROCKET_HOLE = { width: 0.32, height: 0.44, radius: 0.08, pitch: 0.72 };
 const SPROCKET_HOLE_COLORS = { onDark: '#F2EEE6', onLight: '#1A1A1A' };
@@ -41,8 +41,9 @@ export function getPhotoOpening(frame: PhotoFrame, outline: SkRRect): SkRRect {
   'worklet';
   const { rect } = outline;
   const maxInset = Math.min(rect.width, rect.height) * MAX_BORDER_SHARE;
-  const insetY = Math.round(Math.min(frame.borderWidth * PIXELS_PER_POINT, maxInset));
-  const insetX = frame.borderStyle === 'film' ? Math.round(insetY * FILM_SIDE_RATIO) : insetY;
+  const insets = getBorderInsets(frame);
+  const insetX = Math.round(Math.min(insets.x * SLIDE_WIDTH_PX, maxInset));
+  const insetY = Math.round(Math.min(insets.y * SLIDE_WIDTH_PX, maxInset));
   return createRoundedRect(expandRect(rect, -insetX, -insetY), Math.max(outline.rx - insetY, 0));
 }
 

@@ -1,5 +1,5 @@
 import { drawAsPicture, type SkImage, type SkPicture } from '@shopify/react-native-skia';
-import { ErrorBoundary } from 'react-error-boundary';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { rasterizeImage } from '@/rendering/drawing';
 import { PictureCollectorContext } from '@/rendering/nodes/StaticPicture';
 import { Scene } from '@/rendering/Scene';
@@ -22,6 +22,15 @@ export function createSceneView(
   return { document: cullDocument(document, range), range, widthPx };
 }
 
+/**
+ * After a render error, `drawAsPicture` logs it and resolves with a blank picture. An error
+ * boundary cannot detect that: Skia's React root has no `onCaughtError`, so catching crashes.
+ */
+function CommitListener({ onCommit }: { onCommit(): void }): ReactNode {
+  useLayoutEffect(onCommit);
+  return null;
+}
+
 /** Renders offscreen. The caller disposes the image. */
 export async function renderSceneImage(
   { document, range, widthPx }: SceneView,
@@ -30,18 +39,20 @@ export async function renderSceneImage(
   const viewRect = getSlideRangeRect(document.format, range);
   const heightPx = Math.ceil((viewRect.height * widthPx) / viewRect.width);
   const layerPictures = new Set<SkPicture>();
-  const renderErrors: unknown[] = [];
-  // drawAsPicture only logs a render error, and resolves with a blank picture.
+  let isCommitted = false;
   const scenePicture = await drawAsPicture(
-    <ErrorBoundary fallback={null} onError={(error) => renderErrors.push(error)}>
-      <PictureCollectorContext value={layerPictures}>
-        <Scene document={document} resources={resources} />
-      </PictureCollectorContext>
-    </ErrorBoundary>
+    <PictureCollectorContext value={layerPictures}>
+      <Scene document={document} resources={resources} />
+      <CommitListener
+        onCommit={() => {
+          isCommitted = true;
+        }}
+      />
+    </PictureCollectorContext>
   );
   try {
-    if (renderErrors.length > 0) {
-      throw renderErrors[0];
+    if (!isCommitted) {
+      throw new Error(`the scene failed to render at startIndex ${range.startIndex}`);
     }
     return rasterizeImage({ width: widthPx, height: heightPx }, (canvas) => {
       canvas.scale(widthPx / viewRect.width, heightPx / viewRect.height);

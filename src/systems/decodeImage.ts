@@ -1,19 +1,47 @@
 import { AlphaType, ColorType, type SkImage, Skia } from '@shopify/react-native-skia';
+import type { Rect, Size } from '@/document/geometry';
 import type { ImageRegion } from '@/rendering/sceneTypes';
 import { getAssetUri } from '@/services/assetUri';
+import type { PhotoInfo } from '@/services/PhotoDecoder';
 import type { Services } from '@/services/Services';
 
 export type ImageServices = Pick<Services, 'fileStorage' | 'photoDecoder' | 'photoLibrary'>;
 
-/** Decodes a region of an original. The caller disposes the image. */
-export async function decodeImage(services: ImageServices, region: ImageRegion): Promise<SkImage> {
-  const { assetRef, sourceSize, scaledSize } = region;
-  const { x, y, width, height } = region.window;
-  const scaleX = sourceSize.width / scaledSize.width;
-  const scaleY = sourceSize.height / scaledSize.height;
+export function readAssetInfo(services: ImageServices, assetRef: string): Promise<PhotoInfo> {
+  return services.photoDecoder.getInfo(getAssetUri(services, assetRef));
+}
+
+/**
+ * Returns the region in the file's pixels. A photo that was cropped in the library after it was
+ * placed no longer has `sourceSize`; it then covers its former shape, centered and undistorted.
+ */
+function getFileRect(region: ImageRegion, fileSize: Size): Rect {
+  const { sourceSize, scaledSize } = region;
+  const ratioX = fileSize.width / sourceSize.width;
+  const ratioY = fileSize.height / sourceSize.height;
+  const coverWidth = Math.round(scaledSize.width * Math.max(ratioX / ratioY, 1));
+  const coverHeight = Math.round(scaledSize.height * Math.max(ratioY / ratioX, 1));
+  const scaleX = fileSize.width / coverWidth;
+  const scaleY = fileSize.height / coverHeight;
+  return {
+    x: (region.window.x + Math.floor((coverWidth - scaledSize.width) / 2)) * scaleX,
+    y: (region.window.y + Math.floor((coverHeight - scaledSize.height) / 2)) * scaleY,
+    width: region.window.width * scaleX,
+    height: region.window.height * scaleY,
+  };
+}
+
+/** Decodes a region of an original, whose current size is `fileSize`. The caller disposes it. */
+export async function decodeImage(
+  services: ImageServices,
+  region: ImageRegion,
+  fileSize: Size
+): Promise<SkImage> {
+  const { assetRef } = region;
+  const { width, height } = region.window;
   const pixels = await services.photoDecoder.decodeRegion(
     getAssetUri(services, assetRef),
-    { x: x * scaleX, y: y * scaleY, width: width * scaleX, height: height * scaleY },
+    getFileRect(region, fileSize),
     { width, height }
   );
   const data = Skia.Data.fromBytes(pixels.data);

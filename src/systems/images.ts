@@ -1,13 +1,11 @@
 import { type ObservablePrimitive, observablePrimitive } from '@legendapp/state';
+import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
-import { getAssetUri, isLibraryAsset } from '@/services/assetUri';
-import { getErrorCode, type ServiceErrorCode } from '@/services/ServiceError';
+import type { PhotoInfo } from '@/services/PhotoDecoder';
+import { getErrorCode } from '@/services/ServiceError';
 import { type BitmapCache, createBitmapCache } from '@/systems/bitmapCache';
-import { decodeImage, type ImageServices } from '@/systems/decodeImage';
+import { decodeImage, type ImageServices, readAssetInfo } from '@/systems/decodeImage';
 import { createThumbnailStore, type ThumbnailStore } from '@/systems/thumbnails';
-
-/** The file's byte count, which changes when the photo is edited, or why it is unreadable. */
-type AssetVersion = number | ServiceErrorCode;
 
 export interface ImageStore extends Pick<BitmapCache, 'subscribeToBitmaps'> {
   thumbnails: ThumbnailStore;
@@ -18,30 +16,26 @@ export interface ImageStore extends Pick<BitmapCache, 'subscribeToBitmaps'> {
 /** Holds the bitmaps and thumbnails that the screen shows. Export decodes its own. */
 export function createImageStore(services: ImageServices): ImageStore {
   const libraryRevision$ = observablePrimitive(0);
-  const assetVersions = new Map<string, Promise<AssetVersion>>();
+  /** Each file's header at the time of its cached bitmaps. */
+  const assetInfos = new Map<string, PhotoInfo>();
   const limitValidation = pLimit(1);
 
-  const bitmapCache = createBitmapCache((region) => {
-    if (isLibraryAsset(region.assetRef) && !assetVersions.has(region.assetRef)) {
-      assetVersions.set(region.assetRef, readAssetVersion(region.assetRef));
-    }
-    return decodeImage(services, region);
+  const bitmapCache = createBitmapCache(async (region) => {
+    const { assetRef } = region;
+    const info = assetInfos.get(assetRef) ?? (await readAssetInfo(services, assetRef));
+    assetInfos.set(assetRef, info);
+    return decodeImage(services, region, info);
   });
   const thumbnails = createThumbnailStore(bitmapCache);
-
-  function readAssetVersion(assetRef: string): Promise<AssetVersion> {
-    const uri = getAssetUri(services, assetRef);
-    return services.photoDecoder.getInfo(uri).then((info) => info.byteCount, getErrorCode);
-  }
 
   /** Most changes, such as a saved slide, affect no cached photo, so only headers are read. */
   async function validateCaches(): Promise<void> {
     const changedAssetRefs: string[] = [];
-    for (const [assetRef, cachedVersion] of [...assetVersions]) {
+    for (const [assetRef, info] of [...assetInfos]) {
       if (!bitmapCache.getCachedAssetRefs().includes(assetRef)) {
-        assetVersions.delete(assetRef);
-      } else if ((await readAssetVersion(assetRef)) !== (await cachedVersion)) {
-        assetVersions.delete(assetRef);
+        assetInfos.delete(assetRef);
+      } else if (!isEqual(await readAssetInfo(services, assetRef).catch(getErrorCode), info)) {
+        assetInfos.delete(assetRef);
         changedAssetRefs.push(assetRef);
       }
     }

@@ -1,18 +1,9 @@
 import type { BlobStore } from '@test/fakes/BlobStore';
 import { assertUriAccess } from '@test/fakes/FakePhotoLibrary';
+import { premultiplyAlpha } from '@test/fakes/premultiplyAlpha';
 import sharp from 'sharp';
 import type { PhotoDecoder } from '@/services/PhotoDecoder';
 import { ServiceError } from '@/services/ServiceError';
-
-function premultiplyAlpha(data: Uint8Array): Uint8Array {
-  for (let offset = 0; offset < data.length; offset += 4) {
-    const alpha = data[offset + 3];
-    for (let channel = 0; alpha < 255 && channel < 3; channel += 1) {
-      data[offset + channel] = Math.round((data[offset + channel] * alpha) / 255);
-    }
-  }
-  return data;
-}
 
 /** Decodes with sharp, so it runs in Node only. */
 export function createFakePhotoDecoder({ readUri }: Pick<BlobStore, 'readUri'>): PhotoDecoder {

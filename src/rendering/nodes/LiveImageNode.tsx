@@ -1,8 +1,9 @@
-import { createPicture, Picture } from '@shopify/react-native-skia';
+import { Picture } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import type { Frame, PhotoFrame, StickerFrame } from '@/document/schema';
 import { drawImageFrame } from '@/rendering/drawImageFrame';
+import { recordPicture } from '@/rendering/drawing';
 import type { Bitmap, LiveAdjustment } from '@/rendering/sceneTypes';
 
 interface LiveImageNodeProps {
@@ -26,7 +27,7 @@ export function LiveImageNode({
     const adjustment = liveAdjustment?.get();
     const isAdjusted = adjustment && (adjustment.frameId ?? frame.id) === frame.id;
     const adjusted = isAdjusted ? { ...current, ...adjustment.values } : current;
-    return createPicture((canvas) => drawImageFrame(canvas, adjusted, bitmaps));
+    return recordPicture((canvas) => drawImageFrame(canvas, adjusted, bitmaps));
   });
   return <Picture picture={picture} />;
 }

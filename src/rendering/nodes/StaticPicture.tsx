@@ -1,5 +1,6 @@
-import { createPicture, Picture, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
+import { Picture, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
 import { createContext, type ReactNode, useContext } from 'react';
+import { recordPicture } from '@/rendering/drawing';
 
 /**
  * A picture keeps the pixels of its bitmaps alive. An offscreen render collects its pictures here
@@ -10,7 +11,7 @@ export const PictureCollectorContext = createContext<Set<SkPicture> | null>(null
 
 /** Records `drawContent` on every render; a redraw then replays it as one command. */
 export function StaticPicture({ drawContent }: { drawContent(canvas: SkCanvas): void }): ReactNode {
-  const picture = createPicture(drawContent);
+  const picture = recordPicture(drawContent);
   useContext(PictureCollectorContext)?.add(picture);
   return <Picture picture={picture} />;
 }

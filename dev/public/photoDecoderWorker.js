@@ -1,0 +1,57 @@
+// The pixel work of dev/stand-ins/browserPhotoDecoder.ts, off the main thread as on a phone.
+
+/** A JPEG decodes directly at a multiple of 1/8 of its size; other formats decode at full size. */
+async function decodeBlob(blob, sourceSize, scale) {
+  const signature = new DataView(await blob.slice(0, 2).arrayBuffer()).getUint16(0);
+  if (signature !== 0xffd8 || !('ImageDecoder' in self)) {
+    return createImageBitmap(blob);
+  }
+  const decodeScale = Math.min(Math.ceil(scale * 8) / 8, 1);
+  const data = await blob.arrayBuffer();
+  const decoder = new ImageDecoder({
+    type: 'image/jpeg',
+    data,
+    transfer: [data],
+    desiredWidth: Math.ceil(sourceSize.width * decodeScale),
+    desiredHeight: Math.ceil(sourceSize.height * decodeScale),
+  });
+  try {
+    return (await decoder.decode()).image;
+  } finally {
+    decoder.close();
+  }
+}
+
+async function decodeRegion({ blob, sourceSize, region, outputSize: { width, height } }) {
+  const scaleX = width / region.width;
+  const scaleY = height / region.height;
+  const image = await decodeBlob(blob, sourceSize, Math.max(scaleX, scaleY));
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  context.imageSmoothingQuality = 'high';
+  // Drawing applies the EXIF orientation and converts to sRGB.
+  context.drawImage(
+    image,
+    -Math.round(region.x * scaleX),
+    -Math.round(region.y * scaleY),
+    Math.round(sourceSize.width * scaleX),
+    Math.round(sourceSize.height * scaleY)
+  );
+  const isOpaque = !(image instanceof ImageBitmap);
+  image.close();
+  const { buffer } = context.getImageData(0, 0, width, height).data;
+  // Frees the canvas's pixels without waiting for garbage collection.
+  canvas.width = 0;
+  return { buffer, isOpaque };
+}
+
+let queue = Promise.resolve();
+
+self.onmessage = ({ data: request, ports: [replyPort] }) => {
+  queue = queue
+    .then(() => decodeRegion(request))
+    .then(
+      (reply) => replyPort.postMessage(reply, [reply.buffer]),
+      (error) => replyPort.postMessage({ errorMessage: String(error) })
+    );
+};

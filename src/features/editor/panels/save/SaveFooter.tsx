@@ -1,0 +1,50 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
+import { describeFailure } from '@/features/editor/panels/save/saveMessages';
+import { useSystems } from '@/hooks/useSystems';
+import { getErrorCode } from '@/services/ServiceError';
+import type { SaveState } from '@/systems/saveSession';
+
+interface SaveFooterProps {
+  state: SaveState;
+  canSave: boolean;
+  onSave(): void;
+}
+
+/** The button keeps its position while saving, so that a second tap lands on it and is ignored. */
+export function SaveFooter({ state, canSave, onSave }: SaveFooterProps): ReactNode {
+  const { photoLibrary } = useSystems().services;
+  const { status, attemptedIndexes, savedIndexes, error } = state;
+  const isSaving = status === 'saving';
+  const totalCount = attemptedIndexes.length;
+  const savedCount = attemptedIndexes.filter((index) => savedIndexes.includes(index)).length;
+  const currentNumber = Math.min(savedCount + 1, totalCount);
+  const idleLabel = savedIndexes.length > 0 ? 'Save the rest' : 'Save to library';
+  const settingsAction = { label: 'Open settings', onPress: () => photoLibrary.openSettings() };
+
+  return (
+    <View className="gap-3 pt-1">
+      {status === 'failed' && (
+        <Notice
+          isError
+          icon={CircleAlert}
+          message={describeFailure(state)}
+          action={getErrorCode(error) === 'access-denied' ? settingsAction : undefined}
+        />
+      )}
+      {isSaving && (
+        <ProgressBar label="Saving slides" progress={(currentNumber - 0.5) / totalCount} />
+      )}
+      <Button
+        label={isSaving ? `Saving ${currentNumber} of ${totalCount}…` : idleLabel}
+        isBusy={isSaving}
+        disabled={!canSave && !isSaving}
+        onPress={onSave}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { SceneThumbnail } from '@/components/SceneThumbnail';
+import { SelectionRing } from '@/components/SelectionRing';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { SceneDocument } from '@/rendering/sceneTypes';
+
+export type SlideStatus = 'checked' | 'unchecked' | 'locked' | 'saved';
+
+interface SlideCheckboxProps {
+  document: SceneDocument;
+  slideIndex: number;
+  width: number;
+  status: SlideStatus;
+  isDisabled: boolean;
+  onPress(): void;
+}
+
+export function SlideCheckbox({
+  status,
+  isDisabled,
+  onPress,
+  ...thumbnailProps
+}: SlideCheckboxProps): ReactNode {
+  const slideNumber = thumbnailProps.slideIndex + 1;
+  const isSelectable = status === 'checked' || status === 'unchecked';
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={isSelectable ? `Slide ${slideNumber}` : `Slide ${slideNumber}, ${status}`}
+      aria-checked={status === 'checked'}
+      disabled={isDisabled || status === 'saved'}
+      className="items-center gap-1.5 pt-1 opacity-100"
+      onPress={onPress}
+    >
+      <View>
+        <SceneThumbnail {...thumbnailProps} className="rounded-thumbnail" />
+        <View className="absolute inset-0 rounded-thumbnail border border-hairline" />
+        {status === 'checked' && (
+          <>
+            <SelectionRing />
+            <View className="absolute top-1.5 right-1.5 h-6 w-6 items-center justify-center rounded-full border-[1.5px] border-white bg-accent-fill">
+              <Icon icon={Check} color="on-accent" size={14} strokeWidth={3} />
+            </View>
+          </>
+        )}
+        {status === 'unchecked' && (
+          <View className="absolute top-1.5 right-1.5 h-6 w-6 rounded-full border-[1.5px] border-white bg-black/30" />
+        )}
+        {!isSelectable && (
+          <View className="absolute inset-0 items-center justify-center rounded-thumbnail bg-black/50">
+            <Icon
+              icon={status === 'locked' ? Lock : Check}
+              color="on-accent"
+              size={20}
+              strokeWidth={2}
+            />
+          </View>
+        )}
+      </View>
+      <Text variant="caption" isMuted>
+        {status === 'saved' ? 'Saved' : slideNumber}
+      </Text>
+    </Touchable>
+  );
+}

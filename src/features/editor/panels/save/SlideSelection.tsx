@@ -1,0 +1,90 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { ScrollRow } from '@/components/ScrollRow';
+import { Text } from '@/components/Text';
+import { FORMATS, SLIDE_WIDTH_PX } from '@/document/formats';
+import { SlideCheckbox, type SlideStatus } from '@/features/editor/panels/save/SlideCheckbox';
+import { getQualityNotes } from '@/features/editor/panels/save/saveMessages';
+import { useSlideWidth } from '@/features/editor/panels/save/useSlideWidth';
+import type { SceneDocument } from '@/rendering/sceneTypes';
+
+interface SlideSelectionProps {
+  document: SceneDocument;
+  /** One for each slide. */
+  statuses: SlideStatus[];
+  isDisabled: boolean;
+  onChange(uncheckedIndexes: number[]): void;
+  onUnlock(): void;
+}
+
+export function findSlideIndexes(statuses: SlideStatus[], status: SlideStatus): number[] {
+  return [...statuses.keys()].filter((index) => statuses[index] === status);
+}
+
+export function SlideSelection({
+  document,
+  statuses,
+  isDisabled,
+  onChange,
+  onUnlock,
+}: SlideSelectionProps): ReactNode {
+  const width = useSlideWidth(document.format, document.slideCount);
+  const checkedIndexes = findSlideIndexes(statuses, 'checked');
+  const uncheckedIndexes = findSlideIndexes(statuses, 'unchecked');
+  const selectableCount = checkedIndexes.length + uncheckedIndexes.length;
+  const isAllChecked = uncheckedIndexes.length === 0;
+
+  function handlePress(slideIndex: number): void {
+    if (statuses[slideIndex] === 'locked') {
+      onUnlock();
+    } else if (statuses[slideIndex] === 'checked') {
+      onChange([...uncheckedIndexes, slideIndex]);
+    } else {
+      onChange(uncheckedIndexes.filter((index) => index !== slideIndex));
+    }
+  }
+
+  return (
+    <>
+      <Text variant="caption" isMuted>
+        {`${SLIDE_WIDTH_PX} × ${FORMATS[document.format].heightPx} · no watermark`}
+      </Text>
+      <ScrollRow>
+        {[...statuses.entries()].map(([slideIndex, status]) => (
+          <SlideCheckbox
+            key={slideIndex}
+            document={document}
+            slideIndex={slideIndex}
+            width={width}
+            status={status}
+            isDisabled={isDisabled}
+            onPress={() => handlePress(slideIndex)}
+          />
+        ))}
+      </ScrollRow>
+      {getQualityNotes(document, checkedIndexes).map((note) => (
+        <View key={note} className="flex-row items-center gap-2">
+          <Icon icon={Info} size={16} color="content-muted" />
+          <Text variant="caption" isMuted className="shrink">
+            {note}
+          </Text>
+        </View>
+      ))}
+      {document.slideCount > 1 && !statuses.includes('locked') && (
+        <View className="-mr-2 -mb-2 flex-row items-center justify-between">
+          <Text>{`${checkedIndexes.length} of ${selectableCount} selected`}</Text>
+          <Button
+            label={isAllChecked ? 'Deselect all' : 'Select all'}
+            variant="link"
+            size="small"
+            disabled={isDisabled}
+            onPress={() => onChange(isAllChecked ? checkedIndexes : [])}
+          />
+        </View>
+      )}
+    </>
+  );
+}

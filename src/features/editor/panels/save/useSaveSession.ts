@@ -1,0 +1,31 @@
+import { useValue } from '@legendapp/state/react';
+import { useEffect, useState } from 'react';
+import { describeSavedSlides } from '@/features/editor/panels/save/saveMessages';
+import { useEditor } from '@/features/editor/useEditor';
+import { useSystems } from '@/hooks/useSystems';
+import { createSaveSession, type SaveSession, type SaveState } from '@/systems/saveSession';
+import { formatCount } from '@/utils/formatCount';
+import { playSuccessHaptic } from '@/utils/haptics';
+
+/** Saves slides and announces the result. Closing the sheet cancels a running save. */
+export function useSaveSession(): [SaveState, SaveSession['saveSlides']] {
+  const systems = useSystems();
+  const editor = useEditor();
+  const [session] = useState(() => createSaveSession(systems, editor));
+
+  useEffect(() => editor.activePanel$.onChange(session.cancelSave), [editor, session]);
+
+  async function saveSlides(slideIndexes: number[]): Promise<void> {
+    await session.saveSlides(slideIndexes);
+    const { status, savedIndexes } = session.state$.peek();
+    if (status === 'saved') {
+      playSuccessHaptic();
+      const message = `${formatCount(savedIndexes.length, 'slide')} saved to your library`;
+      systems.feedback.showToast({ message, tone: 'success' });
+    } else if (status === 'cancelled') {
+      systems.feedback.showToast({ message: `Stopped. ${describeSavedSlides(savedIndexes)}` });
+    }
+  }
+
+  return [useValue(session.state$), saveSlides];
+}
