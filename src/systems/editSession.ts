@@ -3,7 +3,7 @@ import type { Editor } from '@/systems/editor';
 import { getContentPaths } from '@/systems/files';
 import { runBestEffort } from '@/utils/runBestEffort';
 
-interface EditSession {
+export interface EditSession {
   /** Stores the project and its thumbnail now. */
   storeProgress(): Promise<void>;
   /** Stores the progress and releases the files that only the undo history referred to. */
