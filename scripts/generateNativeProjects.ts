@@ -1,0 +1,4 @@
+import { runPrebuild } from './commands';
+
+runPrebuild('.');
+console.log('Generated ios/ and android/.');

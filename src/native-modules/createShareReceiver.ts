@@ -1,0 +1,58 @@
+import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import isEqual from 'fast-deep-equal';
+import { Linking } from 'react-native';
+import { addForegroundListener } from '@/native-modules/addForegroundListener';
+import { callNative } from '@/native-modules/nativeError';
+import type { SharedFile, ShareReceiver } from '@/services/ShareReceiver';
+import type { PhotoDecoderModule } from '../../modules/photo-decoder';
+
+/** expo-sharing opens the app with this link at each share. */
+const SHARE_LINK_SUFFIX = '://expo-sharing';
+
+// The resolved variant of this call is avoided: it would fetch a shared link over the network.
+function getSharedUris(): string[] {
+  return getSharedPayloads()
+    .filter(({ shareType }) => shareType !== 'text' && shareType !== 'url')
+    .map((payload) => payload.value);
+}
+
+export function createShareReceiver(
+  decoderModule: Pick<PhotoDecoderModule, 'getFileName'>
+): ShareReceiver {
+  let lastReadUris: string[] = [];
+
+  async function describeFile(uri: string): Promise<SharedFile> {
+    const lastSegment = uri.slice(uri.lastIndexOf('/') + 1);
+    if (uri.startsWith('content://')) {
+      return { uri, fileName: (await decoderModule.getFileName(uri)) ?? lastSegment };
+    }
+    return { uri, fileName: decodeURIComponent(lastSegment) };
+  }
+
+  return {
+    getSharedFiles: () =>
+      callNative('read the shared files', [], () => {
+        lastReadUris = getSharedUris();
+        return Promise.all(lastReadUris.map(describeFile));
+      }),
+    clearSharedFiles: () =>
+      callNative('clear the shared files', [], async () => {
+        // A share that arrived since the last read has replaced the one that was read.
+        if (isEqual(getSharedUris(), lastReadUris)) {
+          clearSharedPayloads();
+        }
+      }),
+    addShareListener(listener) {
+      const removeForegroundListener = addForegroundListener(listener);
+      const linkSubscription = Linking.addEventListener('url', ({ url }) => {
+        if (url.endsWith(SHARE_LINK_SUFFIX)) {
+          listener();
+        }
+      });
+      return () => {
+        removeForegroundListener();
+        linkSubscription.remove();
+      };
+    },
+  };
+}
