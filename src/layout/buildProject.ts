@@ -1,6 +1,9 @@
-import { type FormatId, getSlideHeight } from '@/document/formats';
+import type { FormatId } from '@/document/formats';
+import { MAX_PHOTO_COUNT } from '@/document/limits';
 import { buildPhotoFrame } from '@/document/photoFrame';
 import { type PhotoSource, type Project, SCHEMA_VERSION } from '@/document/schema';
+import { applyTemplate } from '@/layout/applyTemplate';
+import { getDefaultChoice } from '@/layout/templateChoices';
 
 export interface BuildRequest {
   id: string;
@@ -12,12 +15,16 @@ export interface BuildRequest {
   photos: { frameId: string; source: PhotoSource }[];
 }
 
+/** The template replaces it. */
+const INITIAL_GEOMETRY = { x: 0.5, y: 0.5, width: 1, height: 1, rotation: 0 };
+
+/** Returns a new project with the default template and slide count for its photo count. */
 export function buildProject({ photos, ...metadata }: BuildRequest): Project {
-  const slideCount =
-    photos.length <= 3 ? Math.max(photos.length + 1, 3) : Math.ceil(photos.length / 3);
-  const width = slideCount / photos.length;
-  const height = getSlideHeight(metadata.format);
-  return {
+  if (photos.length === 0 || photos.length > MAX_PHOTO_COUNT) {
+    throw new RangeError(`photos.length ${photos.length} is outside 1..${MAX_PHOTO_COUNT}`);
+  }
+  const { template, slideCount } = getDefaultChoice(photos.length);
+  const project: Project = {
     ...metadata,
     schemaVersion: SCHEMA_VERSION,
     slideCount,
@@ -25,18 +32,11 @@ export function buildProject({ photos, ...metadata }: BuildRequest): Project {
     isBackgroundManual: false,
     updatedAt: metadata.createdAt,
     thumbnailPath: null,
-    templateId: 'strip',
+    templateId: null,
     layoutSeed: 0,
     spacing: 0,
     margin: 0,
-    frames: photos.map(({ frameId, source }, index) =>
-      buildPhotoFrame(frameId, source, {
-        x: (index + 0.5) * width,
-        y: height / 2,
-        width,
-        height,
-        rotation: 0,
-      })
-    ),
+    frames: photos.map(({ frameId, source }) => buildPhotoFrame(frameId, source, INITIAL_GEOMETRY)),
   };
+  return applyTemplate(project, template, slideCount);
 }

@@ -1,0 +1,53 @@
+import type { Rect } from '@/document/geometry';
+import type { InkId } from '@/document/inks';
+import type { PhotoFrame } from '@/document/schema';
+import type { LayoutPhoto } from '@/layout/layoutPhoto';
+
+export type FrameStyle = Pick<
+  PhotoFrame,
+  'borderWidth' | 'borderColor' | 'borderStyle' | 'cornerRadius' | 'shadowIntensity'
+>;
+
+/** The input of a template. Lengths are in slide widths. */
+export interface LayoutContext {
+  photos: LayoutPhoto[];
+  slideCount: number;
+  slideHeight: number;
+  spacing: number;
+  margin: number;
+  /** 0 selects the arrangement of least cost; other values select variations. */
+  seed: number;
+}
+
+/** The position that a template gives one photo. */
+export interface Cell {
+  photo: LayoutPhoto;
+  /** Before rotation. */
+  rect: Rect;
+  /** Degrees clockwise. */
+  rotation?: number;
+  /** A full-bleed cell takes no spacing, margin or frame style. */
+  isFullBleed?: boolean;
+}
+
+/** Inclusive. It is empty when `maximum` is below `minimum`. */
+export interface SlideRange {
+  minimum: number;
+  maximum: number;
+}
+
+export interface Template {
+  /** Stored in projects: never rename one. */
+  id: string;
+  label: string;
+  /** `blur` is a blurred copy of the first photo. */
+  background: InkId | 'blur';
+  /** Defaults, in pt. */
+  spacing: number;
+  margin: number;
+  /** Whether the margin surrounds each slide or the whole canvas. */
+  marginScope: 'slide' | 'canvas';
+  frameStyle?: Partial<FrameStyle>;
+  getSlideRange(photoCount: number): SlideRange;
+  arrangePhotos(context: LayoutContext): Cell[];
+}

@@ -1,0 +1,47 @@
+import { getPhotoFrames } from '@/document/photoFrame';
+import type { Frame, PhotoFrame, Project } from '@/document/schema';
+import { refitCrop } from '@/document/subjectCrop';
+import type { FrameStyle, Template } from '@/layout/Template';
+
+const PLAIN_STYLE: FrameStyle = {
+  borderWidth: 0,
+  borderColor: '#FFFFFF',
+  borderStyle: 'solid',
+  cornerRadius: 0,
+  shadowIntensity: 0,
+};
+
+/** A template's full-bleed photos keep square corners. */
+function canRoundCorners(project: Project, frame: Frame): frame is PhotoFrame {
+  return frame.kind === 'photo' && (project.templateId === null || !frame.layoutCell?.isFullBleed);
+}
+
+/** Returns the largest corner radius among the photos, in pt. */
+export function getCornerRadius(project: Project): number {
+  const frames = getPhotoFrames(project).filter((frame) => canRoundCorners(project, frame));
+  return Math.max(0, ...frames.map(({ cornerRadius }) => cornerRadius));
+}
+
+export function setCornerRadius(project: Project, cornerRadius: number): Project {
+  const frames = project.frames.map((frame) =>
+    canRoundCorners(project, frame) ? refitCrop({ ...frame, cornerRadius }) : frame
+  );
+  return { ...project, frames };
+}
+
+/** Returns the style fields to overwrite when `template` lays out `frame`. */
+export function getFrameStyle(
+  project: Project,
+  template: Template,
+  frame: PhotoFrame,
+  isFullBleed: boolean
+): Partial<FrameStyle> {
+  if (isFullBleed) {
+    return PLAIN_STYLE;
+  }
+  const style = { ...PLAIN_STYLE, ...template.frameStyle };
+  if (project.templateId !== template.id) {
+    return style;
+  }
+  return frame.layoutCell?.isFullBleed ? { ...style, cornerRadius: getCornerRadius(project) } : {};
+}

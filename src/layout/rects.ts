@@ -1,0 +1,38 @@
+import {
+  clampValue,
+  type FrameGeometry,
+  getFrameBounds,
+  type Rect,
+  type Size,
+} from '@/document/geometry';
+import type { Cell } from '@/layout/Template';
+
+/** The most width that `fitAspect` leaves unused, so that no slide is left empty. */
+const MAX_UNUSED_WIDTH = 0.7;
+
+export function insetRect({ x, y, width, height }: Rect, inset: number): Rect {
+  return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
+}
+
+/** Keeps the center. */
+export function resizeRect(rect: Rect, { width, height }: Size): Rect {
+  const x = rect.x + (rect.width - width) / 2;
+  return { x, y: rect.y + (rect.height - height) / 2, width, height };
+}
+
+/** Returns the largest centered part of `area` whose aspect is within `maxStretch` of `aspect`. */
+export function fitAspect(area: Rect, aspect: number, maxStretch: number): Rect {
+  const target = clampValue(area.width / area.height, aspect / maxStretch, aspect * maxStretch);
+  return resizeRect(area, {
+    width: clampValue(area.height * target, area.width - MAX_UNUSED_WIDTH, area.width),
+    height: Math.min(area.width / target, area.height),
+  });
+}
+
+export function convertToGeometry({ x, y, width, height }: Rect, rotation = 0): FrameGeometry {
+  return { x: x + width / 2, y: y + height / 2, width, height, rotation };
+}
+
+export function getCellBounds({ rect, rotation }: Cell): Rect {
+  return rotation ? getFrameBounds(convertToGeometry(rect, rotation)) : rect;
+}

@@ -1,0 +1,48 @@
+import { EPSILON } from '@/document/geometry';
+import { shrinkToHoldBox } from '@/layout/faceFit';
+import { getHeadBounds } from '@/layout/layoutPhoto';
+import { getCellBounds } from '@/layout/rects';
+import { getCellsCost, getCoverCost } from '@/layout/search/costs';
+import { getOverhangs, SLIVER_WIDTH } from '@/layout/search/slivers';
+import type { Cell, LayoutContext } from '@/layout/Template';
+import { createRange } from '@/utils/createRange';
+
+const POSITION_STEP_COUNT = 24;
+/** The cost of moving a narrowed cell one slide width from the center of its area. */
+const OFF_CENTER_WEIGHT = 1;
+
+/**
+ * Narrows a cell that spans slides and is too wide to hold its faces, until it shows their heads,
+ * and moves it to the position of least cost within its former area.
+ */
+function narrowSpanningCell(cell: Cell, { slideHeight }: LayoutContext): Cell {
+  const { photo, rect } = cell;
+  const faceRect = shrinkToHoldBox(rect, photo.frame, photo.faceBounds);
+  if (rect.width <= 1 || faceRect.width > rect.width - EPSILON) {
+    return cell;
+  }
+  const headRect = shrinkToHoldBox(rect, photo.frame, getHeadBounds(photo.frame));
+  const candidates = createRange(POSITION_STEP_COUNT + 1).map((step) => {
+    const x = rect.x + ((rect.width - headRect.width) * step) / POSITION_STEP_COUNT;
+    const moved = { ...cell, rect: { ...headRect, x } };
+    const offCenterCost = OFF_CENTER_WEIGHT * Math.abs(x - headRect.x);
+    return {
+      moved,
+      cost: getCellsCost([moved]) + getCoverCost(moved, slideHeight) + offCenterCost,
+    };
+  });
+  return candidates.reduce((best, other) => (other.cost < best.cost ? other : best)).moved;
+}
+
+function trimSlivers(cell: Cell): Cell {
+  const { left, right } = getOverhangs(getCellBounds(cell));
+  const { x, width } = cell.rect;
+  const leftTrim = left < SLIVER_WIDTH && left < width / 2 ? left : 0;
+  const rightTrim = right < SLIVER_WIDTH && right <= width / 2 ? right : 0;
+  return { ...cell, rect: { ...cell.rect, x: x + leftTrim, width: width - leftTrim - rightTrim } };
+}
+
+/** Repairs what the search had no way to avoid. */
+export function refineCell(cell: Cell, context: LayoutContext): Cell {
+  return trimSlivers(narrowSpanningCell(cell, context));
+}

@@ -1,0 +1,123 @@
+import { convertBoxToCanvas, countDividers, padFaceBox } from '@/document/faces';
+import { EPSILON, intersectRects, type Rect } from '@/document/geometry';
+import { cropToSubject } from '@/document/subjectCrop';
+import { shrinkToHoldBox } from '@/layout/faceFit';
+import { convertToGeometry, getCellBounds } from '@/layout/rects';
+import { getOverhangs, MIN_OVERHANG, SLIVER_WIDTH } from '@/layout/search/slivers';
+import type { Cell } from '@/layout/Template';
+
+/** A cost of 1 is about as bad as cropping 40% of one photo. */
+const WEIGHTS = {
+  stretch: 4,
+  heavyCrop: 6,
+  croppedSubject: 1.5,
+  croppedHair: 12,
+  reshape: 6,
+  reshapedArea: 30,
+  smallCell: 25,
+  sliver: 30,
+  shortOverhang: 1.5,
+  dividedSubject: 0.5,
+  dividedFace: 8,
+  coveredSubject: 3,
+  coveredFace: 12,
+  weakCover: 4,
+};
+/** A crop that keeps a smaller share of the photo is heavy. */
+const MIN_KEPT_SHARE = 0.6;
+/** In slide widths. */
+const MIN_CELL_SIDE = 0.3;
+/** The share of slide 1 that the first photo fills in a strong cover. */
+const COVER_SHARE = 0.6;
+/** A subject that is wider than this, in slide widths, may cross a divider at no cost. */
+const MAX_COMPACT_SUBJECT_WIDTH = 0.8;
+
+function getArea(rect: Rect | null): number {
+  return rect ? rect.width * rect.height : 0;
+}
+
+function isDivided({ x, width }: Rect): boolean {
+  return countDividers(x, x + width) > 0;
+}
+
+/** Returns the positions on the canvas of the cell's padded faces and subject, once cropped. */
+function locateSubject({ photo, rect, rotation }: Cell): { faces: Rect[]; subject: Rect | null } {
+  const frame = cropToSubject({ ...photo.frame, ...convertToGeometry(rect, rotation) });
+  return {
+    faces: frame.faceBoxes.map((face) => convertBoxToCanvas(frame, padFaceBox(face))),
+    subject: frame.subjectBox && convertBoxToCanvas(frame, frame.subjectBox),
+  };
+}
+
+/** Returns the cost of showing one photo at `stretch` times its natural aspect. */
+export function getStretchCost(stretch: number): number {
+  return WEIGHTS.stretch * Math.log(stretch) ** 2;
+}
+
+function getCropCost({ photo, rect }: Cell): number {
+  const stretch = rect.width / rect.height / photo.aspect;
+  const keptShare = Math.min(stretch, 1 / stretch);
+  const { subjectBox } = photo.frame;
+  const subjectLength = (stretch < 1 ? subjectBox?.w : subjectBox?.h) ?? 0;
+  const subjectLoss = subjectLength > keptShare ? 1 - keptShare / subjectLength : 0;
+  const areaLoss =
+    1 - getArea(shrinkToHoldBox(rect, photo.frame, photo.faceBounds)) / getArea(rect);
+  return (
+    WEIGHTS.heavyCrop * Math.max(MIN_KEPT_SHARE - keptShare, 0) +
+    (photo.faceBounds ? WEIGHTS.croppedHair : WEIGHTS.croppedSubject) * subjectLoss +
+    (areaLoss > EPSILON ? WEIGHTS.reshape + WEIGHTS.reshapedArea * areaLoss : 0)
+  );
+}
+
+function getDividerCost(cell: Cell, bounds: Rect): number {
+  if (!isDivided(bounds)) {
+    return 0;
+  }
+  const { left, right } = getOverhangs(bounds);
+  const overhang = Math.min(left, right);
+  const { faces, subject } = locateSubject(cell);
+  const isSubjectDivided =
+    subject !== null && subject.width < MAX_COMPACT_SUBJECT_WIDTH && isDivided(subject);
+  return (
+    (overhang < SLIVER_WIDTH ? WEIGHTS.sliver : 0) +
+    (overhang < MIN_OVERHANG ? WEIGHTS.shortOverhang : 0) +
+    (isSubjectDivided ? WEIGHTS.dividedSubject : 0) +
+    WEIGHTS.dividedFace * faces.filter(isDivided).length
+  );
+}
+
+function getOcclusionCost(lowerCell: Cell, upperBounds: Rect): number {
+  if (!intersectRects(lowerCell.rect, upperBounds)) {
+    return 0;
+  }
+  const { faces, subject } = locateSubject(lowerCell);
+  const coveredArea = subject ? getArea(intersectRects(subject, upperBounds)) : 0;
+  return (
+    WEIGHTS.coveredFace * faces.filter((face) => intersectRects(face, upperBounds)).length +
+    (coveredArea > 0 ? (WEIGHTS.coveredSubject * coveredArea) / getArea(subject) : 0)
+  );
+}
+
+/** Returns the cost, never negative, of drawing `cells` in order over `lowerCells`. */
+export function getCellsCost(cells: Cell[], lowerCells: Cell[] = []): number {
+  const drawnCells = [...lowerCells];
+  let cost = 0;
+  for (const cell of cells) {
+    const bounds = getCellBounds(cell);
+    const shortSide = Math.min(cell.rect.width, cell.rect.height);
+    cost += WEIGHTS.smallCell * Math.max(MIN_CELL_SIDE - shortSide, 0);
+    cost += getCropCost(cell) + getDividerCost(cell, bounds);
+    for (const lowerCell of drawnCells) {
+      cost += getOcclusionCost(lowerCell, bounds);
+    }
+    drawnCells.push(cell);
+  }
+  return cost;
+}
+
+/** Returns a cost that grows as the first photo fills less of slide 1. */
+export function getCoverCost({ rect }: Cell, slideHeight: number): number {
+  const firstSlide = { x: 0, y: 0, width: 1, height: slideHeight };
+  const share = getArea(intersectRects(rect, firstSlide)) / slideHeight;
+  return WEIGHTS.weakCover * Math.max(1 - share / COVER_SHARE, 0);
+}

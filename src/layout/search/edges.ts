@@ -1,0 +1,38 @@
+import { clampValue } from '@/document/geometry';
+import { MIN_OVERHANG } from '@/layout/search/slivers';
+import type { LayoutContext } from '@/layout/Template';
+import { createRange } from '@/utils/createRange';
+
+/** Returns the x positions at which the first `placedCount` photos may end. */
+export type ListEdges = (context: LayoutContext, placedCount: number) => number[];
+
+/** The number of grid positions that one search considers, over all photos. */
+const TOTAL_EDGE_COUNT = 216;
+const MAX_EDGES_PER_PHOTO = 54;
+
+function listGridPositions(center: number, radius: number, stepsPerSlide: number): number[] {
+  const firstStep = Math.ceil((center - radius) * stepsPerSlide);
+  const lastStep = Math.floor((center + radius) * stepsPerSlide);
+  return createRange(lastStep - firstStep + 1).map((step) => (firstStep + step) / stepsPerSlide);
+}
+
+/** For templates whose blocks fill whole slides. */
+export const listSlideEdges: ListEdges = ({ photos, slideCount }, placedCount) => {
+  const meanWidth = slideCount / photos.length;
+  return listGridPositions(placedCount * meanWidth, meanWidth + 1, 1).filter(
+    (x) => x > 0 && x < slideCount
+  );
+};
+
+/** For templates whose blocks flow across the dividers. */
+export const listFlowEdges: ListEdges = ({ photos, slideCount }, placedCount) => {
+  const meanWidth = slideCount / photos.length;
+  const radius = clampValue(2.5 * meanWidth, 0.6, 1.3);
+  const edgeCount = Math.min(TOTAL_EDGE_COUNT / photos.length, MAX_EDGES_PER_PHOTO);
+  const stepsPerSlide = Math.round(edgeCount / (2 * radius));
+  const gridEdges = listGridPositions(placedCount * meanWidth, radius, stepsPerSlide)
+    .filter((x) => x > 0 && x < slideCount)
+    .filter((x) => Number.isInteger(x) || Math.abs(x - Math.round(x)) >= MIN_OVERHANG);
+  // The edge of equal widths guarantees that every search has a solution.
+  return [...gridEdges, placedCount * meanWidth];
+};

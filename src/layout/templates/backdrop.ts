@@ -1,0 +1,85 @@
+import type { Block } from '@/layout/blocks/Block';
+import { createFullBleedCell } from '@/layout/blocks/fullBleedCell';
+import { listPatternBlocks, type Pattern } from '@/layout/blocks/patternBlocks';
+import { listSlideBlocks } from '@/layout/blocks/tilingBlocks';
+import type { LayoutPhoto } from '@/layout/layoutPhoto';
+import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
+import { listSlideEdges } from '@/layout/search/edges';
+import type { LayoutContext, Template } from '@/layout/Template';
+
+// biome-ignore format: one pattern a line
+const ONE_SLIDE_PATTERNS: Pattern[] = [
+  [[0.12, 0.24, 0.76, 0.52]],
+  [[0.34, 0.56, 0.66, 0.44]],
+  [[0, 0, 0.66, 0.44]],
+  [[0, 0.04, 0.62, 0.4], [0.38, 0.56, 0.62, 0.4]],
+  [[0.38, 0.04, 0.62, 0.4], [0, 0.56, 0.62, 0.4]],
+  [[0, 0.66, 0.5, 0.34], [0.5, 0.66, 0.5, 0.34]],
+];
+// biome-ignore format: one pattern a line
+const TWO_SLIDE_PATTERNS: Pattern[] = [
+  [[0.56, 0.2, 0.42, 0.6]],
+  [[0.34, 0.44, 0.4, 0.54]],
+  [[0.02, 0.2, 0.42, 0.6]],
+  [[0.36, 0.02, 0.34, 0.45], [0.64, 0.52, 0.36, 0.46]],
+  [[0.34, 0.56, 0.32, 0.42], [0.58, 0.02, 0.36, 0.44], [0.7, 0.52, 0.3, 0.4]],
+  [[0, 0.6, 0.3, 0.4], [0.35, 0.48, 0.3, 0.4], [0.62, 0, 0.34, 0.42], [0.7, 0.6, 0.3, 0.4]],
+  [[0, 0.62, 0.3, 0.38], [0.35, 0.1, 0.3, 0.38], [0.35, 0.54, 0.3, 0.38], [0.7, 0, 0.3, 0.4], [0.7, 0.46, 0.3, 0.4]],
+];
+const PATTERN_MAX_STRETCH = 1.2;
+const BARE_BACKDROP_COST = 2.5;
+/** For each photo of a plain grid, which is the fallback when every inset would cover a face. */
+const GRID_COST = 3;
+
+function listBackdropBlocks(context: LayoutContext, photos: LayoutPhoto[]): Block[] {
+  const [photo, ...insetPhotos] = photos;
+  const bare: Block = {
+    kind: 'bare',
+    photoCount: 1,
+    naturalWidth: photo.aspect * context.slideHeight,
+    cost: BARE_BACKDROP_COST,
+    createCells: (left, right) => [createFullBleedCell(context, photo, left, right)],
+  };
+  const options = { padding: context.margin, maxStretch: PATTERN_MAX_STRETCH };
+  const withInsets = [ONE_SLIDE_PATTERNS, TWO_SLIDE_PATTERNS].flatMap((patterns, index) =>
+    listPatternBlocks(context, insetPhotos, patterns, options).map(
+      (insets): Block => ({
+        kind: insets.kind,
+        photoCount: insets.photoCount + 1,
+        naturalWidth: index + 1,
+        cost: 0,
+        createCells: (left, right) => [
+          ...bare.createCells(left, right),
+          ...insets.createCells(left, right),
+        ],
+      })
+    )
+  );
+  const grids = listSlideBlocks(context, photos, PATTERN_MAX_STRETCH).map((block) => ({
+    ...block,
+    cost: block.cost + GRID_COST * block.photoCount,
+  }));
+  return [bare, ...withInsets, ...grids];
+}
+
+/** Full-bleed photos with the following ones set on top as small prints. */
+export const backdrop: Template = {
+  id: 'backdrop',
+  label: 'Backdrop',
+  background: 'blur',
+  spacing: 8,
+  margin: 22,
+  marginScope: 'slide',
+  frameStyle: { borderWidth: 4, shadowIntensity: 45 },
+  getSlideRange: (photoCount) => ({
+    minimum: Math.ceil(photoCount / 3),
+    maximum: photoCount === 1 ? 0 : photoCount + 1,
+  }),
+  arrangePhotos: (context) =>
+    arrangeBlocks(context, {
+      listEdges: listSlideEdges,
+      listBlocks: (photos) => listBackdropBlocks(context, photos),
+      repeatCost: 1.5,
+      breakCost: 1,
+    }),
+};
