@@ -1,11 +1,12 @@
-/** Runs work whose failure loses no user data, such as cleanup. A failure is logged. */
-export async function runBestEffort(
+/** Runs work whose failure loses no user data. A failure is logged and resolves with undefined. */
+export async function runBestEffort<T>(
   description: string,
-  runTask: () => Promise<unknown>
-): Promise<void> {
+  runTask: () => Promise<T>
+): Promise<T | undefined> {
   try {
-    await runTask();
+    return await runTask();
   } catch (error) {
     console.warn(`Failed to ${description}`, error);
+    return undefined;
   }
 }
