@@ -1,0 +1,28 @@
+import { clampCrop, getDrawnPhotoSize } from '@/document/crop';
+import { clampValue, type Point } from '@/document/geometry';
+import { convertToLocalPoint } from '@/document/hitTest';
+import { MAX_CROP_SCALE } from '@/document/limits';
+import type { PhotoFrame } from '@/document/schema';
+import { type Drag, getCentroid, getDragScale } from '@/document/vectors';
+
+/** Returns the offset of a canvas point from the focal point, in photo units (0..1). */
+function getFocalOffset(frame: PhotoFrame, point: Point): Point {
+  'worklet';
+  const { x, y } = convertToLocalPoint(frame, point);
+  const photoSize = getDrawnPhotoSize(frame);
+  return { x: (frame.mirrored ? -x : x) / photoSize.width, y: y / photoSize.height };
+}
+
+/** Pans and zooms the photo with the pointers, as far as it still covers its frame. */
+export function dragCrop(frame: PhotoFrame, drag: Drag): PhotoFrame {
+  'worklet';
+  const cropScale = clampValue(frame.cropScale * getDragScale(drag), 1, MAX_CROP_SCALE);
+  const zoomed = { ...frame, cropScale, isCropManual: true };
+  const startOffset = getFocalOffset(frame, getCentroid(drag.from));
+  const endOffset = getFocalOffset(zoomed, getCentroid(drag.to));
+  return clampCrop({
+    ...zoomed,
+    cropX: frame.cropX + startOffset.x - endOffset.x,
+    cropY: frame.cropY + startOffset.y - endOffset.y,
+  });
+}

@@ -1,0 +1,91 @@
+import { clampValue, EPSILON, type Point, type Rect } from '@/document/geometry';
+import {
+  type BoardLayout,
+  convertToBoardRect,
+  getVisibleRect,
+  type Viewport,
+} from '@/features/editor/canvas/viewport/coordinates';
+import {
+  clampViewport,
+  getContainScale,
+  getContentArea,
+  MAX_SCALE,
+} from '@/features/editor/canvas/viewport/navigation';
+
+/** The board shows one more whole slide for each of these widths, in points. */
+const MIN_SLIDE_WIDTH = 280;
+/** The share of the next slide that shows inside the margins. */
+const NEXT_SLIDE_SHARE = 0.11;
+/** The view stays at this scale for text that is being edited, even if the slide is cut off. */
+const LEGIBLE_TEXT_SCALE = 220;
+/** The share of the content area that a focused frame takes at most. */
+const FOCUS_SHARE = 0.84;
+
+function getSlideScale(layout: BoardLayout): number {
+  const { width: slideCount, height } = layout.canvasSize;
+  const wholeSlideCount = Math.max(1, Math.floor(getContentArea(layout).width / MIN_SLIDE_WIDTH));
+  const width = Math.min(slideCount, wholeSlideCount + NEXT_SLIDE_SHARE);
+  return getContainScale({ width, height }, layout);
+}
+
+function getRectCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+function centerRect(rect: Rect, scale: number, layout: BoardLayout): Viewport {
+  const areaCenter = getRectCenter(getContentArea(layout));
+  const { x, y } = getRectCenter(rect);
+  return { x: areaCenter.x - x * scale, y: areaCenter.y - y * scale, scale };
+}
+
+/** Returns the default view of a slide: its full height, with its neighbors beside it. */
+export function fitSlide(slideIndex: number, layout: BoardLayout): Viewport {
+  const slideRect = { x: slideIndex, y: 0, width: 1, height: layout.canvasSize.height };
+  return clampViewport(centerRect(slideRect, getSlideScale(layout), layout), layout);
+}
+
+export function fitCanvas(layout: BoardLayout): Viewport {
+  return clampViewport({ x: 0, y: 0, scale: getContainScale(layout.canvasSize, layout) }, layout);
+}
+
+/** Centers a frame with room around it for the rest of its photo. */
+export function fitCrop(bounds: Rect, layout: BoardLayout): Viewport {
+  const scale = Math.min(getContainScale(bounds, layout) * FOCUS_SHARE, MAX_SCALE);
+  return centerRect(bounds, scale, layout);
+}
+
+/** Returns the shortest shift that puts a span inside its area, or over it if it is longer. */
+function getRevealShift(startGap: number, slack: number): number {
+  const endGap = startGap + slack;
+  return clampValue(0, Math.min(startGap, endGap), Math.max(startGap, endGap));
+}
+
+/** Pans by the least distance that shows as much of `bounds` as fits. */
+export function revealRect(viewport: Viewport, bounds: Rect, layout: BoardLayout): Viewport {
+  const area = getContentArea(layout);
+  const rect = convertToBoardRect(viewport, bounds);
+  const x = viewport.x + getRevealShift(area.x - rect.x, area.width - rect.width);
+  const y = viewport.y + getRevealShift(area.y - rect.y, area.height - rect.height);
+  return clampViewport({ x, y, scale: viewport.scale }, layout);
+}
+
+/** Shows the whole slide if its text stays legible, and otherwise centers the text. */
+export function fitText(slideIndex: number, bounds: Rect, layout: BoardLayout): Viewport {
+  const slideViewport = fitSlide(slideIndex, layout);
+  const scale = Math.min(getContainScale(bounds, layout) * FOCUS_SHARE, LEGIBLE_TEXT_SCALE);
+  return scale * FOCUS_SHARE > slideViewport.scale
+    ? clampViewport(centerRect(bounds, scale, layout), layout)
+    : revealRect(slideViewport, bounds, layout);
+}
+
+/** Returns `preferredIndex` if that slide's full width shows, and otherwise the middle slide. */
+export function getVisibleSlideIndex(
+  viewport: Viewport,
+  layout: BoardLayout,
+  preferredIndex: number
+): number {
+  const { x, width } = getVisibleRect(viewport, layout.freeSize);
+  const isWhole = preferredIndex >= x - EPSILON && preferredIndex + 1 <= x + width + EPSILON;
+  const slideIndex = isWhole ? preferredIndex : Math.floor(x + width / 2);
+  return clampValue(slideIndex, 0, layout.canvasSize.width - 1);
+}
