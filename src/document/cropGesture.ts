@@ -1,6 +1,6 @@
 import { clampCrop, getDrawnPhotoSize } from '@/document/crop';
 import { clampValue, type Point } from '@/document/geometry';
-import { convertToLocalPoint } from '@/document/hitTest';
+import { convertFromLocalPoint, convertToLocalPoint } from '@/document/hitTest';
 import { MAX_CROP_SCALE } from '@/document/limits';
 import type { PhotoFrame } from '@/document/schema';
 import { type Drag, getCentroid, getDragScale } from '@/document/vectors';
@@ -11,6 +11,19 @@ function getFocalOffset(frame: PhotoFrame, point: Point): Point {
   const { x, y } = convertToLocalPoint(frame, point);
   const photoSize = getDrawnPhotoSize(frame);
   return { x: (frame.mirrored ? -x : x) / photoSize.width, y: y / photoSize.height };
+}
+
+/** Returns an unstyled frame that shows the whole photo where `frame` draws its part of it. */
+export function getUncroppedFrame(frame: PhotoFrame): PhotoFrame {
+  'worklet';
+  const photoSize = getDrawnPhotoSize(frame);
+  const center = convertFromLocalPoint(frame, {
+    x: (0.5 - frame.cropX) * photoSize.width * (frame.mirrored ? -1 : 1),
+    y: (0.5 - frame.cropY) * photoSize.height,
+  });
+  const crop = { cropX: 0.5, cropY: 0.5, cropScale: 1 };
+  const style = { borderWidth: 0, cornerRadius: 0, shadowIntensity: 0 };
+  return { ...frame, ...center, ...photoSize, ...crop, ...style };
 }
 
 /** Pans and zooms the photo with the pointers, as far as it still covers its frame. */

@@ -94,6 +94,9 @@ export function pinchFrame(frame: Frame, drag: Drag, snapThreshold: number): Fra
     : snapRotation(frame.rotation + sweptAngle, radius, snapThreshold);
   const pinched = { ...scaleFrameWithinLimits(frame, getDragScale(drag)), rotation };
   const localPivot = convertToLocalPoint(frame, getCentroid(from));
-  const pivot = convertFromLocalPoint(pinched, scaleVector(localPivot, pinched.width / frame.width));
+  const pivot = convertFromLocalPoint(
+    pinched,
+    scaleVector(localPivot, pinched.width / frame.width)
+  );
   return translateFrame(pinched, subtractVectors(getCentroid(to), pivot));
 }

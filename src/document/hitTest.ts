@@ -1,5 +1,6 @@
-import { type FrameGeometry, type Point, rotateVector } from '@/document/geometry';
-import type { Frame } from '@/document/schema';
+import { getCanvasSize } from '@/document/canvas';
+import { type FrameGeometry, type Point, rotateVector, type Size } from '@/document/geometry';
+import type { Frame, Project } from '@/document/schema';
 import { addVectors, subtractVectors } from '@/document/vectors';
 
 /** Returns `point` relative to the frame's center, along the frame's rotated axes. */
@@ -23,7 +24,13 @@ export function containsPoint(frame: FrameGeometry, point: Point, minSize: numbe
   );
 }
 
-/** Returns the frames at `point`, front to back. */
-export function findFramesAt(frames: Frame[], point: Point, minSize: number): Frame[] {
-  return frames.filter((frame) => containsPoint(frame, point, minSize)).reverse();
+export function isWithinSize({ x, y }: Point, { width, height }: Size): boolean {
+  return x >= 0 && y >= 0 && x <= width && y <= height;
+}
+
+/** Returns the frames that are drawn at `point`, front to back. */
+export function findFramesAt(project: Project, point: Point, minSize: number): Frame[] {
+  return isWithinSize(point, getCanvasSize(project))
+    ? project.frames.filter((frame) => containsPoint(frame, point, minSize)).reverse()
+    : [];
 }

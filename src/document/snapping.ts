@@ -1,4 +1,8 @@
-import { convertToRadians, EPSILON, type Rect } from '@/document/geometry';
+import { getSlideRect } from '@/document/canvas';
+import { SLIDE_WIDTH_PX } from '@/document/formats';
+import { convertToRadians, EPSILON, getFrameBounds, type Rect } from '@/document/geometry';
+import type { Project } from '@/document/schema';
+import { createRange } from '@/utils/createRange';
 
 export type Axis = 'x' | 'y';
 
@@ -15,10 +19,20 @@ export interface SnapSettings {
   threshold: number;
 }
 
-export const NO_SNAPPING: SnapSettings = { targets: [], threshold: 0 };
+/** A story viewer's own controls cover about this much of the top and of the bottom. */
+export const STORY_INSET_PX = 250;
 export const ROTATION_STEP = 45;
 /** Keeps the angles near a step available when the pointer is close to the pivot. */
 const MAX_SNAP_ANGLE = 6;
+
+/** Returns the slides, their safe areas in a story, and the bounds of the other frames. */
+export function getSnapTargets(project: Project, frameId: string | undefined): Rect[] {
+  const slides = createRange(project.slideCount).map((index) => getSlideRect(project, index));
+  const inset = STORY_INSET_PX / SLIDE_WIDTH_PX;
+  const safeAreas = slides.map((rect) => ({ ...rect, y: inset, height: rect.height - 2 * inset }));
+  const frames = project.frames.filter((frame) => frame.id !== frameId).map(getFrameBounds);
+  return [...slides, ...(project.format === 'story' ? safeAreas : []), ...frames];
+}
 
 function getSnapLines(rect: Rect, axis: Axis): number[] {
   'worklet';

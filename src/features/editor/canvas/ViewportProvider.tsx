@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { createViewportStore, ViewportContext } from '@/features/editor/canvas/useViewport';
 
 export function ViewportProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const [viewportStore] = useState(createViewportStore);
+  return <ViewportContext value={viewportStore}>{children}</ViewportContext>;
 }

@@ -39,7 +39,12 @@ export function getContainScale(size: Size, layout: BoardLayout): number {
 }
 
 /** Centers a span that fits its area, and keeps a longer one covering it. */
-function clampOffset(offset: number, length: number, areaStart: number, areaLength: number): number {
+function clampOffset(
+  offset: number,
+  length: number,
+  areaStart: number,
+  areaLength: number
+): number {
   'worklet';
   const slack = areaLength - length;
   return slack >= 0 ? areaStart + slack / 2 : clampValue(offset, areaStart + slack, areaStart);

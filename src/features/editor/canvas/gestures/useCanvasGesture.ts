@@ -1,0 +1,72 @@
+import { useValue } from '@legendapp/state/react';
+import type { PanGesture } from 'react-native-gesture-handler';
+import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { updateFrame } from '@/document/frameEdits';
+import type { Frame, TextFrame } from '@/document/schema';
+import { getSnapTargets } from '@/document/snapping';
+import {
+  type CanvasGestureOptions,
+  createCanvasGesture,
+  updateLiveFrame,
+} from '@/features/editor/canvas/gestures/createCanvasGesture';
+import type { GestureFeedback } from '@/features/editor/canvas/gestures/gestureFeedback';
+import type { TouchSession } from '@/features/editor/canvas/gestures/touchSession';
+import { useCanvasTaps } from '@/features/editor/canvas/gestures/useCanvasTaps';
+import type { LiveSelection } from '@/features/editor/canvas/useLiveSelection';
+import type { ViewportController } from '@/features/editor/canvas/viewport/useViewportController';
+import { useEditor } from '@/features/editor/useEditor';
+import type { SceneResources } from '@/rendering/sceneTypes';
+import { measureText } from '@/rendering/text/textLayout';
+import { playSelectionHaptic } from '@/utils/haptics';
+
+interface CanvasGesture {
+  gesture: PanGesture;
+  feedback: SharedValue<GestureFeedback | null>;
+}
+
+export function useCanvasGesture(
+  controller: ViewportController,
+  selection: LiveSelection | null,
+  resources: SceneResources
+): CanvasGesture {
+  const { viewport, motion, layout, commitViewport } = controller;
+  const { fonts } = resources;
+  const editor = useEditor();
+  const mode = useValue(editor.mode$);
+  const feedback = useSharedValue<GestureFeedback | null>(null);
+
+  function commitFrame(frame: Frame): void {
+    // The gestures of one crop stay a preview, which Done turns into one undo entry.
+    const submitEdit = mode === 'crop' ? editor.previewEdit : editor.applyEdit;
+    submitEdit((project) => updateFrame(project, frame));
+  }
+
+  function measureTextHeight(frame: TextFrame): number {
+    'worklet';
+    return fonts ? measureText(frame, fonts).height : frame.height;
+  }
+
+  const options: CanvasGestureOptions = {
+    viewport,
+    motion,
+    layout,
+    mode,
+    selection,
+    feedback,
+    session: useSharedValue<TouchSession | null>(null),
+    snapTargets: getSnapTargets(useValue(editor.project$), selection?.id),
+    measureTextHeight,
+    ...useCanvasTaps(controller, resources),
+    onSnap: playSelectionHaptic,
+    onFrameChange: commitFrame,
+    onViewportChange: commitViewport,
+  };
+
+  // During auto-scroll the pointer is still while the canvas moves under it.
+  useAnimatedReaction(
+    () => viewport.get(),
+    () => updateLiveFrame(options)
+  );
+
+  return { gesture: createCanvasGesture(options), feedback };
+}

@@ -1,0 +1,102 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { clampValue, getFrameBounds } from '@/document/geometry';
+import type { Frame, PhotoFrame } from '@/document/schema';
+import { convertToBoardRect } from '@/features/editor/canvas/viewport/coordinates';
+import type { ViewportController } from '@/features/editor/canvas/viewport/useViewportController';
+import { useEditor } from '@/features/editor/useEditor';
+import type { ServiceErrorCode } from '@/services/ServiceError';
+
+interface Reason {
+  icon: LucideIcon;
+  message: string;
+}
+
+const DEFAULT_REASON: Reason = { icon: ImageOff, message: 'Photo won’t open' };
+const REASONS: Partial<Record<ServiceErrorCode, Reason>> = {
+  'not-found': { icon: ImageOff, message: 'Photo is missing' },
+  'cloud-only': { icon: CloudOff, message: 'Only in iCloud. Connect to load it.' },
+  'access-denied': { icon: EyeOff, message: 'Photo access is off. Allow it in Settings.' },
+};
+
+/** In a frame smaller than this, in points, the card shrinks to its icon. */
+const CARD_SIZE = { width: 148, height: 112 };
+const CONTAINER_STYLE: ViewStyle = {
+  ...CARD_SIZE,
+  position: 'absolute',
+  alignItems: 'center',
+  justifyContent: 'center',
+};
+
+interface MissingPhotoProps {
+  frame: PhotoFrame;
+  liveFrame: SharedValue<Frame> | undefined;
+  errorCode: ServiceErrorCode;
+  controller: ViewportController;
+}
+
+/** Says why a photo cannot be shown, and offers to replace it. */
+export function MissingPhoto({
+  frame,
+  liveFrame,
+  errorCode,
+  controller: { viewport, restViewport, layout },
+}: MissingPhotoProps): ReactNode {
+  const editor = useEditor();
+  const { icon, message } = REASONS[errorCode] ?? DEFAULT_REASON;
+  const restSize = convertToBoardRect(restViewport, frame);
+  const isCompact = restSize.width < CARD_SIZE.width || restSize.height < CARD_SIZE.height;
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const boardFrame = convertToBoardRect(viewport.get(), liveFrame?.get() ?? frame);
+    // In a frame wider than the view, the card stays in the middle of the view.
+    const maxShift = Math.max(getFrameBounds(boardFrame).width - layout.freeSize.width, 0) / 2;
+    const x = clampValue(
+      layout.freeSize.width / 2,
+      boardFrame.x - maxShift,
+      boardFrame.x + maxShift
+    );
+    return {
+      transform: [
+        { translateX: x - CARD_SIZE.width / 2 },
+        { translateY: boardFrame.y - CARD_SIZE.height / 2 },
+      ],
+    };
+  });
+
+  function openReplacePanel(): void {
+    editor.selectFrame(frame.id);
+    editor.openPanel('replacePhoto');
+  }
+
+  return (
+    <Animated.View pointerEvents="box-none" style={[CONTAINER_STYLE, animatedStyle]}>
+      <Touchable
+        aria-label="Replace photo"
+        accessibilityHint={message}
+        className="min-h-11 min-w-11 max-w-full items-center justify-center rounded-card border border-hairline bg-surface-raised p-2.5"
+        onPress={openReplacePanel}
+      >
+        <Icon icon={icon} size={20} color="content-muted" />
+        {!isCompact && (
+          <View className="items-center gap-1 pt-1.5">
+            <Text variant="caption" isMuted maxFontSizeMultiplier={1.2} className="text-center">
+              {message}
+            </Text>
+            <Text maxFontSizeMultiplier={1.2} className="text-center font-semibold text-accent">
+              Replace photo
+            </Text>
+          </View>
+        )}
+      </Touchable>
+    </Animated.View>
+  );
+}
