@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 /** A short horizontal list that scrolls through its parent's 16 pt gutters. */
-export function ScrollRow(props: ScrollViewProps): ReactNode {
+export function ScrollRow(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
     <ScrollView
       horizontal
