@@ -1,0 +1,113 @@
+import { LegendList, type LegendListRenderItemProps } from '@legendapp/list/react-native';
+import { useValue } from '@legendapp/state/react';
+import Images from 'lucide-react-native/icons/images';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useCallback } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Notice } from '@/components/Notice';
+import { LibraryPlaceholder } from '@/features/picker/library/LibraryPlaceholder';
+import { CELL_GAP, GUTTER, type RenderPhotoCell } from '@/features/picker/library/photoCell';
+import { useAccessActions } from '@/features/picker/library/useAccessActions';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import type { LibraryBrowser } from '@/systems/libraryBrowser';
+
+const MIN_COLUMN_COUNT = 3;
+const MIN_COLUMN_WIDTHS = { small: 88, compact: 110, medium: 120, expanded: 150 };
+/** Each cell carries half a gap on every side. */
+const LIST_PADDING = GUTTER - CELL_GAP / 2;
+
+interface PhotoGridProps {
+  browser: LibraryBrowser;
+  /** Including the gutters. */
+  width: number;
+  /** Scrolls with the photos, and also shows while the library has none. */
+  header: ReactNode;
+  /** The smaller form, for panels. */
+  isCompact?: boolean;
+  renderCell: RenderPhotoCell;
+}
+
+/** The paged grid of library photos, or the state that explains its absence. */
+export function PhotoGrid({
+  browser,
+  width,
+  header,
+  isCompact = false,
+  renderCell,
+}: PhotoGridProps): ReactNode {
+  const { status, assetRefs, isLimited, hasPageError } = useValue(browser.state$);
+  const { height, widthClass, isShort } = useWindowLayout();
+  const accessActions = useAccessActions();
+  const rowWidth = width - 2 * LIST_PADDING;
+  const minColumnWidth = MIN_COLUMN_WIDTHS[isCompact || isShort ? 'small' : widthClass];
+  const columnCount = Math.max(Math.floor(rowWidth / minColumnWidth), MIN_COLUMN_COUNT);
+  const rowHeight = rowWidth / columnCount;
+
+  const renderItem = useCallback(
+    ({ item: assetRef, index }: LegendListRenderItemProps<string>) => (
+      <View style={{ padding: CELL_GAP / 2 }}>
+        {renderCell({
+          assetRef,
+          size: rowHeight - CELL_GAP,
+          label: `Photo ${index + 1}`,
+          testID: `library-photo-${index}`,
+        })}
+      </View>
+    ),
+    [renderCell, rowHeight]
+  );
+
+  if (status !== 'ready') {
+    return (
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+        {header}
+        <LibraryPlaceholder browser={browser} isCompact={isCompact} />
+      </ScrollView>
+    );
+  }
+  return (
+    <LegendList
+      recycleItems
+      data={assetRefs}
+      extraData={renderItem}
+      numColumns={columnCount}
+      keyExtractor={(assetRef) => assetRef}
+      getFixedItemSize={() => rowHeight}
+      estimatedListSize={{ width, height: height / 2 }}
+      renderItem={renderItem}
+      style={{ flex: 1 }}
+      contentContainerStyle={{
+        paddingLeft: LIST_PADDING,
+        paddingRight: LIST_PADDING,
+        paddingBottom: LIST_PADDING,
+      }}
+      ListHeaderComponentStyle={{ marginLeft: -LIST_PADDING, marginRight: -LIST_PADDING }}
+      ListHeaderComponent={
+        <View>
+          {header}
+          {isLimited && (
+            <Notice
+              icon={Images}
+              message="Frieze sees only the photos you allowed."
+              action={accessActions.selectMore}
+              className="mx-4 mt-1 mb-2"
+            />
+          )}
+        </View>
+      }
+      ListFooterComponent={
+        hasPageError ? (
+          <Notice
+            icon={TriangleAlert}
+            isError
+            message="The rest of your photos didn’t load."
+            action={{ label: 'Try again', onPress: browser.loadNextPage }}
+            className="mx-[3px] mt-2"
+          />
+        ) : null
+      }
+      onEndReachedThreshold={2}
+      onEndReached={browser.loadNextPage}
+    />
+  );
+}

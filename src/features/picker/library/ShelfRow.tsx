@@ -1,0 +1,57 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useValue } from '@legendapp/state/react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { CELL_GAP, GUTTER, type RenderPhotoCell } from '@/features/picker/library/photoCell';
+import { useSystems } from '@/hooks/useSystems';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+const CELL_SIZE = 68;
+
+interface ShelfRowProps {
+  renderCell: RenderPhotoCell;
+  onSeeAll?(): void;
+}
+
+/** The photos shared in from other apps. It renders nothing while the shelf is empty. */
+export function ShelfRow({ renderCell, onSeeAll }: ShelfRowProps): ReactNode {
+  const items = useValue(useSystems().shelf.items$);
+  const { width } = useWindowLayout();
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <View>
+      <View className="min-h-7 flex-row items-center justify-between pr-2 pl-4">
+        <Text role="heading" variant="caption" isMuted className="font-semibold">
+          Shelf · {items.length}
+        </Text>
+        {onSeeAll && <Button label="See all" variant="link" size="small" onPress={onSeeAll} />}
+      </View>
+      <LegendList
+        horizontal
+        recycleItems
+        data={items}
+        extraData={renderCell}
+        keyExtractor={(item) => item.id}
+        getFixedItemSize={() => CELL_SIZE + CELL_GAP}
+        estimatedListSize={{ width, height: CELL_SIZE }}
+        showsHorizontalScrollIndicator={false}
+        style={{ height: CELL_SIZE, flexGrow: 0 }}
+        contentContainerStyle={{ paddingLeft: GUTTER, paddingRight: GUTTER - CELL_GAP }}
+        renderItem={({ item, index }) => (
+          <View style={{ width: CELL_SIZE, marginRight: CELL_GAP }}>
+            {renderCell({
+              assetRef: item.filePath,
+              size: CELL_SIZE,
+              label: `Shelf photo ${index + 1}`,
+              testID: `shelf-row-photo-${index}`,
+            })}
+          </View>
+        )}
+      />
+    </View>
+  );
+}
