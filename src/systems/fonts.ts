@@ -3,6 +3,7 @@ import { type SkData, Skia, type SkTypeface } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 import { loadAsync } from 'expo-font';
 import type { Frame, TextFace } from '@/document/schema';
+import type { TextStyle } from '@/document/textEdits';
 import type { SceneFonts } from '@/rendering/text/SceneFonts';
 import type { Services } from '@/services/Services';
 import { INTERFACE_FONTS } from '@/theme/typography';
@@ -13,6 +14,8 @@ const FALLBACK_CHARACTER_PATTERN = /[\u0530-\u1dff\u203c\u2049\u20c1-\uffff]/;
 export interface FontStore {
   /** Null before the first load. The value is replaced when fallback fonts are added. */
   sceneFonts$: ObservablePrimitive<SceneFonts | null>;
+  /** The style of the text edited last, in any project. New text starts with it. */
+  lastTextStyle$: ObservablePrimitive<TextStyle | null>;
   /** Resolves with all seven faces, and any fallback fonts that the text in `frames` needs. */
   loadFonts(frames: readonly Frame[]): Promise<SceneFonts>;
 }
@@ -97,6 +100,7 @@ export function createFontStore({
 
   return {
     sceneFonts$,
+    lastTextStyle$: observablePrimitive<TextStyle | null>(null),
     loadFonts(frames) {
       // Fallback fonts are tens of megabytes, so Skia receives them only when text needs them.
       const needsFallback = frames.some(

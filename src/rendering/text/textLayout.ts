@@ -49,7 +49,7 @@ export function getLayoutScale({ sizePt }: TextFrame): number {
 }
 
 // Native Skia throws on a style property whose value is undefined.
-function getTextStyle({ text, face, color }: TextFrame, fonts: SceneFonts): SkTextStyle {
+function buildSkiaTextStyle({ text, face, color }: TextFrame, fonts: SceneFonts): SkTextStyle {
   'worklet';
   const hasTallScript = /[\u0590-\u1eff\u2e80-\uffff]/.test(text);
   return {
@@ -72,7 +72,7 @@ export function buildParagraph(frame: TextFrame, fonts: SceneFonts, paint?: SkPa
     },
     fonts.provider
   );
-  builder.pushStyle(getTextStyle(frame, fonts), paint);
+  builder.pushStyle(buildSkiaTextStyle(frame, fonts), paint);
   // A no-break space gives blank text the metrics of one line.
   builder.addText(isolateOpposingLines(frame.text.trimEnd()) || '\u00a0');
   const paragraph = builder.build();

@@ -1,6 +1,56 @@
-import type { ReactNode } from 'react';
+import { useValue } from '@legendapp/state/react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { ColorPickerPanel } from '@/features/editor/panels/ColorPickerPanel';
 import { Panel } from '@/features/editor/panels/Panel';
+import { CaptionField } from '@/features/editor/panels/text/CaptionField';
+import { createTextSession } from '@/features/editor/panels/text/createTextSession';
+import {
+  COLOR_LABELS,
+  type ColorKey,
+  TextStyleControls,
+} from '@/features/editor/panels/text/TextStyleControls';
+import { useEditor } from '@/features/editor/useEditor';
+import { useSystems } from '@/hooks/useSystems';
 
 export function TextPanel(): ReactNode {
-  return <Panel title="Text">{null}</Panel>;
+  const editor = useEditor();
+  const { fonts } = useSystems();
+  const [session] = useState(() => createTextSession(editor, fonts));
+  const frame = useValue(session.frame$);
+  const [pickerKey, setPickerKey] = useState<ColorKey | null>(null);
+  const [shouldFocusField, setShouldFocusField] = useState(true);
+  useEffect(() => session.startSession(), [session]);
+
+  function openPicker(colorKey: ColorKey): void {
+    setPickerKey(colorKey);
+    setShouldFocusField(false);
+  }
+
+  const pickerColor = pickerKey && frame[pickerKey];
+  if (pickerKey && pickerColor) {
+    return (
+      <ColorPickerPanel
+        title={COLOR_LABELS[pickerKey]}
+        color={pickerColor}
+        onPreview={(color) => session.previewStyle({ [pickerKey]: color })}
+        onBack={() => setPickerKey(null)}
+      />
+    );
+  }
+  return (
+    <Panel title="Text">
+      <CaptionField
+        text={frame.text}
+        autoFocus={shouldFocusField}
+        onChangeText={session.previewText}
+        onBlur={editor.commitPreview}
+      />
+      <TextStyleControls
+        key={frame.id}
+        textStyle={frame}
+        session={session}
+        onOpenPicker={openPicker}
+      />
+    </Panel>
+  );
 }

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ColorDot } from '@/components/color/ColorDot';
+import { HueWheel } from '@/components/color/HueWheel';
+import { Swatch } from '@/components/color/Swatch';
+import { ScrollRow } from '@/components/ScrollRow';
+import { INKS, type InkId } from '@/document/inks';
+
+const SWATCH_INK_IDS: InkId[] = [
+  'white',
+  'espresso',
+  'paper',
+  'clay',
+  'ochre',
+  'moss',
+  'navy',
+  'blush',
+  'black',
+  'wine',
+  'butter',
+  'sky',
+  'lilac',
+];
+
+interface SwatchRowProps {
+  label: string;
+  color: string;
+  onSelect(color: string): void;
+  onOpenPicker(): void;
+}
+
+export function SwatchRow({ label, color, onSelect, onOpenPicker }: SwatchRowProps): ReactNode {
+  const selectedInkId = SWATCH_INK_IDS.find((inkId) => INKS[inkId].color === color.toUpperCase());
+  return (
+    <ScrollRow role="radiogroup" aria-label={label} contentContainerClassName="px-2.5">
+      <Swatch label="Custom color" isSelected={!selectedInkId} onPress={onOpenPicker}>
+        <View className="pointer-events-none items-center justify-center">
+          <HueWheel />
+          {!selectedInkId && (
+            <ColorDot color={color} className="absolute h-6 w-6 border-2 border-surface-raised" />
+          )}
+        </View>
+      </Swatch>
+      {SWATCH_INK_IDS.map((inkId) => (
+        <Swatch
+          key={inkId}
+          label={INKS[inkId].label}
+          isSelected={inkId === selectedInkId}
+          onPress={() => onSelect(INKS[inkId].color)}
+        >
+          <ColorDot color={INKS[inkId].color} />
+        </Swatch>
+      ))}
+    </ScrollRow>
+  );
+}

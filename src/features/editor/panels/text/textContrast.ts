@@ -1,0 +1,32 @@
+import { colorKit } from 'reanimated-color-picker';
+import type { Point } from '@/document/geometry';
+import { findFrameAt } from '@/document/hitTest';
+import { INKS } from '@/document/inks';
+import { getPhotoFrames } from '@/document/photoFrame';
+import type { Project } from '@/document/schema';
+import type { TextStyle } from '@/document/textEdits';
+
+/** Below this contrast ratio, two colors are hard to tell apart even in large text. */
+const MIN_CONTRAST_RATIO = 2;
+
+/** Returns `color` if it is distinguishable from `adjacentColor`, or else an ink that is. */
+export function ensureContrast(color: string, adjacentColor: string): string {
+  if (colorKit.contrastRatio(color, adjacentColor) >= MIN_CONTRAST_RATIO) {
+    return color;
+  }
+  return colorKit.isDark(adjacentColor) ? INKS.white.color : INKS.espresso.color;
+}
+
+/** Recolors `style` if new text at `center` would be invisible on a plain background. */
+export function ensureLegibleStyle(style: TextStyle, project: Project, center: Point): TextStyle {
+  const { background } = project;
+  const hasOwnContrast = style.outlineWidth > 0 || style.backingColor !== null;
+  const isPlain = background.type === 'ink' || background.type === 'color';
+  if (hasOwnContrast || !isPlain || findFrameAt(getPhotoFrames(project), center)) {
+    return style;
+  }
+  const backgroundColor =
+    background.type === 'ink' ? INKS[background.value].color : background.value;
+  const color = ensureContrast(style.color, backgroundColor);
+  return color === style.color ? style : { ...style, color, hasShadow: false };
+}
