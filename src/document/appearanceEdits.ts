@@ -1,5 +1,7 @@
+import isEqual from 'fast-deep-equal';
 import { INKS } from '@/document/inks';
 import type { PhotoFrame, Project } from '@/document/schema';
+import { getEdgeClearance, refitCrop } from '@/document/subjectCrop';
 
 export type PhotoAppearance = Pick<
   PhotoFrame,
@@ -17,6 +19,12 @@ const DEFAULT_BORDER_WIDTH_PT = 6;
 /** Sprocket holes are recognizable from this width. */
 const FILM_BORDER_WIDTH_PT = 16;
 
+function applyValues(photo: PhotoFrame, values: Partial<PhotoAppearance>): PhotoFrame {
+  const edited = { ...photo, ...values };
+  // A border or a round corner covers the photo's edge, so an automatic crop moves faces inward.
+  return isEqual(getEdgeClearance(edited), getEdgeClearance(photo)) ? edited : refitCrop(edited);
+}
+
 /** Sets `values` on one photo, or on every photo when `frameId` is null. */
 export function setPhotoAppearance(
   project: Project,
@@ -25,7 +33,7 @@ export function setPhotoAppearance(
 ): Project {
   const frames = project.frames.map((frame) =>
     frame.kind === 'photo' && (frameId === null || frame.id === frameId)
-      ? { ...frame, ...values }
+      ? applyValues(frame, values)
       : frame
   );
   return { ...project, frames };

@@ -1,6 +1,6 @@
 import type { FilterId, PhotoFrame } from '@/document/schema';
 
-export type Adjustment = Pick<PhotoFrame, 'filterId' | 'filterIntensity' | 'warmth'>;
+type Adjustment = Pick<PhotoFrame, 'filterId' | 'filterIntensity' | 'warmth'>;
 
 type Rgb = [red: number, green: number, blue: number];
 
@@ -35,20 +35,20 @@ export const FILTERS: Record<FilterId, Filter> = {
   film: {
     label: 'Film',
     saturation: 0.85,
-    blackPoint: [-0.02, 0.08, 0.06],
-    whitePoint: [1.06, 0.97, 0.87],
+    blackPoint: [0.015, 0.075, 0.06],
+    whitePoint: [1.03, 0.97, 0.87],
   },
   vivid: {
     label: 'Vivid',
-    saturation: 1.42,
+    saturation: 1.34,
     blackPoint: [-0.08, -0.07, -0.06],
     whitePoint: [1.07, 1.09, 1.1],
   },
   moody: {
     label: 'Moody',
     saturation: 0.8,
-    blackPoint: [-0.14, -0.12, -0.07],
-    whitePoint: [0.92, 0.91, 0.91],
+    blackPoint: [-0.09, -0.075, -0.04],
+    whitePoint: [0.88, 0.88, 0.89],
   },
   fade: {
     label: 'Fade',
@@ -69,7 +69,7 @@ const MAX_FILTER_STRENGTH = 0.6;
 /** Rec. 709. */
 const LUMA_WEIGHTS: Rgb = [0.2126, 0.7152, 0.0722];
 /** Channel gain for one unit of warmth. */
-const WARMTH_GAINS: Rgb = [0.0016, 0.0001, -0.0024];
+const WARMTH_GAINS: Rgb = [0.0015, 0, -0.002];
 
 export function hasAdjustment({ filterId, filterIntensity, warmth }: Adjustment): boolean {
   'worklet';

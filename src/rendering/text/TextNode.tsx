@@ -18,13 +18,15 @@ function StaticText({ frame, fonts }: TextNodeProps): ReactNode {
 }
 
 function LiveText({ frame, fonts, liveFrame }: Required<TextNodeProps>): ReactNode {
+  const currentFrame = useDerivedValue(() => {
+    const latest = liveFrame.get();
+    return latest.id === frame.id && latest.kind === 'text' ? latest : frame;
+  });
   // A derived number notifies only when it changes, so moving and rotating record no picture.
-  const width = useDerivedValue(() => liveFrame.value.width);
-  const sizePt = useDerivedValue(() =>
-    liveFrame.value.kind === 'text' ? liveFrame.value.sizePt : frame.sizePt
-  );
+  const width = useDerivedValue(() => currentFrame.get().width);
+  const sizePt = useDerivedValue(() => currentFrame.get().sizePt);
   const picture = useDerivedValue(() =>
-    recordTextPicture({ ...frame, width: width.value, sizePt: sizePt.value }, fonts)
+    recordTextPicture({ ...frame, width: width.get(), sizePt: sizePt.get() }, fonts)
   );
   return <Picture picture={picture} />;
 }

@@ -11,6 +11,7 @@ import {
 } from '@shopify/react-native-skia';
 import { SLIDE_WIDTH_PX } from '@/document/formats';
 import type { TextFace, TextFrame } from '@/document/schema';
+import { createPaint, recordPicture } from '@/rendering/drawing';
 import type { SceneFonts } from '@/rendering/text/SceneFonts';
 import { getBackingPolygons } from '@/rendering/text/textBacking';
 import {
@@ -28,8 +29,7 @@ const BASELINE_SHIFTS: Partial<Record<TextFace, number>> = { bundledSerif: -16, 
 
 function drawBacking(canvas: SkCanvas, paragraph: SkParagraph, color: string): void {
   'worklet';
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
+  const paint = createPaint(color);
   paint.setPathEffect(Skia.PathEffect.MakeCorner(BACKING_RADIUS));
   for (const polygon of getBackingPolygons(paragraph.getLineMetrics())) {
     const path = Skia.Path.Polygon(polygon, true);
@@ -41,8 +41,7 @@ function drawBacking(canvas: SkCanvas, paragraph: SkParagraph, color: string): v
 
 function drawOutline(canvas: SkCanvas, frame: TextFrame, fonts: SceneFonts): void {
   'worklet';
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(frame.outlineColor));
+  const paint = createPaint(frame.outlineColor);
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeJoin(StrokeJoin.Round);
   // The fill covers the inner half of the stroke.
@@ -77,27 +76,24 @@ export function recordTextPicture(frame: TextFrame, fonts: SceneFonts): SkPictur
   const extent = { x: overflow - left, y: overflow - top };
   const bounds = Skia.XYWHRect(-extent.x, -extent.y, 2 * extent.x, 2 * extent.y);
 
-  const recorder = Skia.PictureRecorder();
-  const canvas = recorder.beginRecording(bounds);
-  if (frame.hasShadow) {
-    beginShadowLayer(canvas, bounds, scale);
-  } else {
-    canvas.save();
-  }
-  canvas.translate(left, top);
-  canvas.scale(scale, scale);
-  if (frame.backingColor !== null) {
-    drawBacking(canvas, paragraph, frame.backingColor);
-  }
-  canvas.translate(0, BASELINE_SHIFTS[frame.face] ?? 0);
-  if (frame.outlineWidth > 0) {
-    drawOutline(canvas, frame, fonts);
-  }
-  paragraph.paint(canvas, 0, 0);
-  canvas.restore();
-
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
+  const picture = recordPicture((canvas) => {
+    if (frame.hasShadow) {
+      beginShadowLayer(canvas, bounds, scale);
+    } else {
+      canvas.save();
+    }
+    canvas.translate(left, top);
+    canvas.scale(scale, scale);
+    if (frame.backingColor !== null) {
+      drawBacking(canvas, paragraph, frame.backingColor);
+    }
+    canvas.translate(0, BASELINE_SHIFTS[frame.face] ?? 0);
+    if (frame.outlineWidth > 0) {
+      drawOutline(canvas, frame, fonts);
+    }
+    paragraph.paint(canvas, 0, 0);
+    canvas.restore();
+  }, bounds);
   paragraph.dispose();
   return picture;
 }

@@ -1,4 +1,5 @@
 import { colorKit } from 'reanimated-color-picker';
+import { getPlainColor } from '@/document/background';
 import type { Point } from '@/document/geometry';
 import { findFrameAt } from '@/document/hitTest';
 import { INKS } from '@/document/inks';
@@ -19,14 +20,11 @@ export function ensureContrast(color: string, adjacentColor: string): string {
 
 /** Recolors `style` if new text at `center` would be invisible on a plain background. */
 export function ensureLegibleStyle(style: TextStyle, project: Project, center: Point): TextStyle {
-  const { background } = project;
+  const backgroundColor = getPlainColor(project.background);
   const hasOwnContrast = style.outlineWidth > 0 || style.backingColor !== null;
-  const isPlain = background.type === 'ink' || background.type === 'color';
-  if (hasOwnContrast || !isPlain || findFrameAt(getPhotoFrames(project), center)) {
+  if (hasOwnContrast || !backgroundColor || findFrameAt(getPhotoFrames(project), center)) {
     return style;
   }
-  const backgroundColor =
-    background.type === 'ink' ? INKS[background.value].color : background.value;
   const color = ensureContrast(style.color, backgroundColor);
   return color === style.color ? style : { ...style, color, hasShadow: false };
 }

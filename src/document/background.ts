@@ -1,0 +1,47 @@
+import { getCanvasSize } from '@/document/canvas';
+import { getFrameBounds } from '@/document/geometry';
+import { findFrameAt } from '@/document/hitTest';
+import { INKS } from '@/document/inks';
+import { getPhotoFrames } from '@/document/photoFrame';
+import type { Background, Project } from '@/document/schema';
+
+/** A narrower gap between photos is not visible, in slide widths. */
+const MIN_VISIBLE_GAP = 0.002;
+
+/** Sets a background that the user chose, which templates then keep. */
+export function setManualBackground(project: Project, background: Background): Project {
+  return { ...project, background, isBackgroundManual: true };
+}
+
+/** Returns null for an image background. */
+export function getPlainColor(background: Background): string | null {
+  if (background.type === 'ink') {
+    return INKS[background.value].color;
+  }
+  return background.type === 'color' ? background.value : null;
+}
+
+/** Returns a coordinate just past each of `edges` that lies within 0..`limit`. */
+function getSampleCoordinates(edges: number[], limit: number): number[] {
+  return [0, ...edges]
+    .map((edge) => edge + MIN_VISIBLE_GAP)
+    .filter((value) => value > 0 && value < limit);
+}
+
+/** True when rectangular photos leave no gap. A gap starts at a canvas edge or where a photo ends. */
+export function isBackgroundCovered(project: Project): boolean {
+  const canvasSize = getCanvasSize(project);
+  const photos = getPhotoFrames(project).filter(
+    ({ rotation, cornerRadius }) => rotation === 0 && cornerRadius === 0
+  );
+  const bounds = photos.map(getFrameBounds);
+  const xSamples = getSampleCoordinates(
+    bounds.map(({ x, width }) => x + width),
+    canvasSize.width
+  );
+  const ySamples = getSampleCoordinates(
+    bounds.map(({ y, height }) => y + height),
+    canvasSize.height
+  );
+  return xSamples.every((x) => ySamples.every((y) => findFrameAt(photos, { x, y })));
+}
