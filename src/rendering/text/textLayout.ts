@@ -90,13 +90,13 @@ export function measureText(frame: TextFrame, fonts: SceneFonts): TextMetrics {
   const convertWidth = (width: number): number =>
     (Math.ceil(Math.max(width, 0)) + 1 + 2 * TEXT_PADDING.x) * scale;
   const paragraph = buildParagraph(frame, fonts);
-  const metrics = {
-    height: (paragraph.getHeight() + 2 * TEXT_PADDING.y) * scale,
-    longestLineWidth: convertWidth(paragraph.getLongestLine()),
-    longestWordWidth: convertWidth(paragraph.getMinIntrinsicWidth()),
-  };
+  const height = (paragraph.getHeight() + 2 * TEXT_PADDING.y) * scale;
+  const longestLineWidth = convertWidth(paragraph.getLongestLine());
+  // Skia omits the last letter from the width of a word that it broke, so measure it unbroken.
+  paragraph.layout(paragraph.getMinIntrinsicWidth() + 2 * LAYOUT_FONT_SIZE);
+  const longestWordWidth = convertWidth(paragraph.getMinIntrinsicWidth());
   paragraph.dispose();
-  return metrics;
+  return { height, longestLineWidth, longestWordWidth };
 }
 
 /** Sets the height to that of the text wrapped at `frame.width`, keeping the center. */

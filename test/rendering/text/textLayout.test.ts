@@ -93,6 +93,10 @@ describe('reflowText', () => {
     ]);
   });
 
+  it('wraps Chinese, which has no spaces, at its original size', () => {
+    expect(getLines(typeNewText('我们在海边度过夏天'))).toEqual(['我们在海边度', '过夏天']);
+  });
+
   it('keeps new text centered on its slide', () => {
     expect(typeNewText(SENTENCE, { x: 1.5, align: 'left' })).toMatchObject({ x: 1.5, y: 0.625 });
   });
