@@ -14,7 +14,11 @@ function chooseOption(page: Page, name: string): Promise<void> {
 
 /** Returns a project whose first slide shows both a photo and the background. */
 function createInsetProject(): Project {
-  const photo = createPhotoFrame({ ...getSampleSource('travel-bridge.jpg'), width: 0.76, height: 0.9 });
+  const photo = createPhotoFrame({
+    ...getSampleSource('travel-bridge.jpg'),
+    width: 0.76,
+    height: 0.9,
+  });
   const secondPhoto = { ...photo, ...getSampleSource('people-tourist.jpg'), id: 'photo-2', x: 1.5 };
   return createSampleProject({ slideCount: 2, frames: [photo, secondPhoto] });
 }

@@ -1,6 +1,6 @@
 import { getCanvasSize } from '@/document/canvas';
 import { getFrameBounds } from '@/document/geometry';
-import { findFrameAt } from '@/document/hitTest';
+import { containsPoint } from '@/document/hitTest';
 import { INKS } from '@/document/inks';
 import { getPhotoFrames } from '@/document/photoFrame';
 import type { Background, Project } from '@/document/schema';
@@ -43,5 +43,7 @@ export function isBackgroundCovered(project: Project): boolean {
     bounds.map(({ y, height }) => y + height),
     canvasSize.height
   );
-  return xSamples.every((x) => ySamples.every((y) => findFrameAt(photos, { x, y })));
+  return xSamples.every((x) =>
+    ySamples.every((y) => photos.some((photo) => containsPoint(photo, { x, y }, 0)))
+  );
 }

@@ -24,7 +24,9 @@ it('stores pasted CRLF, tabs and decomposed accents as clean text', async () => 
 
   await typeText('Cafe\u0301\tau\r\nlait');
 
-  expect((await closePanelAndReadProject(services)).frames).toMatchObject([{ text: 'Caf\u00e9 au\nlait' }]);
+  expect((await closePanelAndReadProject(services)).frames).toMatchObject([
+    { text: 'Caf\u00e9 au\nlait' },
+  ]);
 });
 
 it('leaves the stored project unchanged when it closes without text', async () => {
@@ -49,7 +51,9 @@ it('shows each of the seven face chips in its own font', async () => {
 
   const labels = screen.getAllByText(/^(Headline|Modern|Script|Classic|Book|Mono|Narrow)$/);
 
-  expect(new Set(labels.map(({ props }) => StyleSheet.flatten(props.style).fontFamily)).size).toBe(7);
+  expect(new Set(labels.map(({ props }) => StyleSheet.flatten(props.style).fontFamily)).size).toBe(
+    7
+  );
 });
 
 it.each([
@@ -72,7 +76,9 @@ it('sets the outline color without changing the text color', async () => {
 
   await pressSwatch('Outline color', 'Navy');
 
-  expect((await closePanelAndReadProject(services)).frames).toMatchObject([{ color: '#111111', outlineColor: '#27405F' }]);
+  expect((await closePanelAndReadProject(services)).frames).toMatchObject([
+    { color: '#111111', outlineColor: '#27405F' },
+  ]);
 });
 
 it('keeps the outline controls open when the width is dragged to 0', async () => {

@@ -11,7 +11,10 @@ function renderTwoPhotos(firstPhoto: Partial<PhotoFrame> = {}): Promise<FakeServ
   return renderEditor(createProject({ slideCount: 2, frames }));
 }
 
-async function openForFirstPhoto(tool: string, firstPhoto: Partial<PhotoFrame> = {}): Promise<FakeServices> {
+async function openForFirstPhoto(
+  tool: string,
+  firstPhoto: Partial<PhotoFrame> = {}
+): Promise<FakeServices> {
   const services = await renderTwoPhotos(firstPhoto);
   await selectFrame('photo-1');
   await pressButton(tool);
@@ -24,7 +27,10 @@ describe('Adjust', () => {
 
     await pressByRole('radio', 'Golden');
 
-    expect((await closePanelAndReadProject(services)).frames).toMatchObject([{ filterId: 'golden' }, { filterId: null }]);
+    expect((await closePanelAndReadProject(services)).frames).toMatchObject([
+      { filterId: 'golden' },
+      { filterId: null },
+    ]);
   });
 
   it('filters every photo when none is selected', async () => {
@@ -33,7 +39,10 @@ describe('Adjust', () => {
 
     await pressByRole('radio', 'Golden');
 
-    expect((await closePanelAndReadProject(services)).frames).toMatchObject([{ filterId: 'golden' }, { filterId: 'golden' }]);
+    expect((await closePanelAndReadProject(services)).frames).toMatchObject([
+      { filterId: 'golden' },
+      { filterId: 'golden' },
+    ]);
   });
 
   it('copies the filter, intensity and warmth to every photo', async () => {
@@ -53,13 +62,16 @@ describe('Adjust', () => {
     expect((await closePanelAndReadProject(services)).frames[0]).toMatchObject({ warmth: 0 });
   });
 
-  it.each(['Intensity', 'Warmth'])('does not edit the project during a drag of %s', async (label) => {
-    await openForFirstPhoto('Adjust', { filterId: 'film' });
+  it.each(['Intensity', 'Warmth'])(
+    'does not edit the project during a drag of %s',
+    async (label) => {
+      await openForFirstPhoto('Adjust', { filterId: 'film' });
 
-    moveSlider(label, [80, 90]);
+      moveSlider(label, [80, 90]);
 
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
-  });
+      expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+    }
+  );
 
   it('offers to add a photo when there is none', async () => {
     await renderEditor(createProject());
@@ -77,7 +89,10 @@ describe('Style', () => {
 
     await pressSwatch('Border color', 'Clay');
 
-    expect((await closePanelAndReadProject(services)).frames[0]).toMatchObject({ borderWidth: 6, borderColor: '#C5603F' });
+    expect((await closePanelAndReadProject(services)).frames[0]).toMatchObject({
+      borderWidth: 6,
+      borderColor: '#C5603F',
+    });
   });
 
   it('gives a borderless photo a wide black film border', async () => {
@@ -85,7 +100,11 @@ describe('Style', () => {
 
     await pressByRole('radio', 'Film');
 
-    expect((await closePanelAndReadProject(services)).frames[0]).toMatchObject({ borderStyle: 'film', borderWidth: 16, borderColor: '#0E0E0E' });
+    expect((await closePanelAndReadProject(services)).frames[0]).toMatchObject({
+      borderStyle: 'film',
+      borderWidth: 16,
+      borderColor: '#0E0E0E',
+    });
   });
 
   it('copies the style but not the filter to every photo', async () => {
@@ -94,7 +113,10 @@ describe('Style', () => {
 
     await pressButton('Apply to all');
 
-    expect((await closePanelAndReadProject(services)).frames[1]).toMatchObject({ ...style, filterId: null });
+    expect((await closePanelAndReadProject(services)).frames[1]).toMatchObject({
+      ...style,
+      filterId: null,
+    });
   });
 });
 
@@ -123,7 +145,10 @@ describe('Background', () => {
 
     await pressByRole('radio', 'Navy');
 
-    expect(await closePanelAndReadProject(services)).toMatchObject({ background: { type: 'ink', value: 'navy' }, isBackgroundManual: true });
+    expect(await closePanelAndReadProject(services)).toMatchObject({
+      background: { type: 'ink', value: 'navy' },
+      isBackgroundManual: true,
+    });
   });
 
   it('stores a hex color', async () => {
@@ -133,7 +158,10 @@ describe('Background', () => {
 
     fireEvent.changeText(screen.getByLabelText('Hex color'), '#1a2b3c');
 
-    expect((await closePanelAndReadProject(services)).background).toEqual({ type: 'color', value: '#1A2B3C' });
+    expect((await closePanelAndReadProject(services)).background).toEqual({
+      type: 'color',
+      value: '#1A2B3C',
+    });
   });
 
   it('changes nothing when the user only switches tabs', async () => {

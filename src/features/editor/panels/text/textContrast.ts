@@ -1,7 +1,7 @@
 import { colorKit } from 'reanimated-color-picker';
 import { getPlainColor } from '@/document/background';
 import type { Point } from '@/document/geometry';
-import { findFrameAt } from '@/document/hitTest';
+import { containsPoint } from '@/document/hitTest';
 import { INKS } from '@/document/inks';
 import { getPhotoFrames } from '@/document/photoFrame';
 import type { Project } from '@/document/schema';
@@ -22,7 +22,8 @@ export function ensureContrast(color: string, adjacentColor: string): string {
 export function ensureLegibleStyle(style: TextStyle, project: Project, center: Point): TextStyle {
   const backgroundColor = getPlainColor(project.background);
   const hasOwnContrast = style.outlineWidth > 0 || style.backingColor !== null;
-  if (hasOwnContrast || !backgroundColor || findFrameAt(getPhotoFrames(project), center)) {
+  const isOnPhoto = getPhotoFrames(project).some((photo) => containsPoint(photo, center, 0));
+  if (hasOwnContrast || !backgroundColor || isOnPhoto) {
     return style;
   }
   const color = ensureContrast(style.color, backgroundColor);
