@@ -1,12 +1,12 @@
 // The pixel work of dev/stand-ins/browserPhotoDecoder.ts, off the main thread as on a phone.
 
-/** A JPEG decodes directly at a multiple of 1/8 of its size; other formats decode at full size. */
+/** A JPEG decodes directly at 1/2, 1/4 or 1/8 size. The other eighths alias fine detail. */
 async function decodeBlob(blob, sourceSize, scale) {
   const signature = new DataView(await blob.slice(0, 2).arrayBuffer()).getUint16(0);
   if (signature !== 0xffd8 || !('ImageDecoder' in self)) {
     return createImageBitmap(blob);
   }
-  const decodeScale = Math.min(Math.ceil(scale * 8) / 8, 1);
+  const decodeScale = [1 / 8, 1 / 4, 1 / 2].find((candidate) => candidate >= scale) ?? 1;
   const data = await blob.arrayBuffer();
   const decoder = new ImageDecoder({
     type: 'image/jpeg',

@@ -1,5 +1,22 @@
 import type { Locator, Page } from '@playwright/test';
-import { getButton } from './app';
+import type { NamedFile } from '@test/fakes/BlobStore';
+import type { Project } from '@/document/schema';
+import { continueProject, getButton, launchApp, seedProjects } from './app';
+
+/** Launches the app with `files` in the library and `project` open in the editor. */
+export async function openProjectWithPhotos(
+  page: Page,
+  project: Project,
+  files: NamedFile[]
+): Promise<void> {
+  await seedProjects(page, [project]);
+  await launchApp(page);
+  for (const { fileName, bytes } of files) {
+    const file = { fileName, base64: Buffer.from(bytes).toString('base64') };
+    await page.evaluate((encodedFile) => devControls.addLibraryPhotos([encodedFile]), file);
+  }
+  await continueProject(page);
+}
 
 export async function openSaveSheet(page: Page): Promise<Locator> {
   await getButton(page, 'Save').click();

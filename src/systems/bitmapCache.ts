@@ -23,7 +23,7 @@ interface Entry extends Pick<BitmapRequest, 'region' | 'isDetail'> {
 interface Subscription {
   requests: BitmapRequest[];
   listener(snapshot: BitmapSnapshot): void;
-  snapshot: BitmapSnapshot;
+  snapshot?: BitmapSnapshot;
   usedEntries: Entry[];
 }
 
@@ -115,7 +115,7 @@ export function createBitmapCache(
       subscription.usedEntries.push(entry, drawnEntry);
       return { request, isLoading, bitmap: drawnEntry.bitmap, errorCode: entry.errorCode };
     });
-    const snapshot = updateSnapshot(subscription.snapshot, results);
+    const snapshot = updateSnapshot(subscription.snapshot ?? EMPTY_SNAPSHOT, results);
     if (snapshot !== subscription.snapshot) {
       subscription.snapshot = snapshot;
       subscription.listener(snapshot);
@@ -124,9 +124,8 @@ export function createBitmapCache(
 
   return {
     subscribeToBitmaps(requests, listener) {
-      const subscription = { requests, listener, snapshot: EMPTY_SNAPSHOT, usedEntries: [] };
+      const subscription = { requests, listener, usedEntries: [] };
       subscriptions.add(subscription);
-      listener(EMPTY_SNAPSHOT);
       refreshSubscription(subscription);
       return () => {
         subscriptions.delete(subscription);
