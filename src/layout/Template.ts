@@ -48,6 +48,8 @@ export interface Template {
   /** Whether the margin surrounds each slide or the whole canvas. */
   marginScope: 'slide' | 'canvas';
   frameStyle?: Partial<FrameStyle>;
+  /** Sets the slide count at which it is offered when it does not support the current one. */
+  idealPhotosPerSlide: number;
   getSlideRange(photoCount: number): SlideRange;
   arrangePhotos(context: LayoutContext): Cell[];
 }

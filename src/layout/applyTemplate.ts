@@ -10,7 +10,7 @@ import { refineCell } from '@/layout/refineCell';
 import { getLayoutFrames } from '@/layout/repeatedFrame';
 import type { Cell, LayoutContext, Template } from '@/layout/Template';
 
-const BACKGROUND_BLUR = 70;
+const BACKGROUND_BLUR = 100;
 
 /** The search uses the template's own spacing and margin, so the user's never change its result. */
 function createContext(project: Project, template: Template, slideCount: number): LayoutContext {
@@ -65,9 +65,9 @@ export function applyTemplate(project: Project, template: Template, slideCount: 
   const cells = arrangedCells
     .map((cell) => refineCell(cell, context))
     .sort((first, second) => first.photo.index - second.photo.index);
-  // A single photo that had to be narrowed lies on a blurred copy of itself, so no slide is blank.
-  const isNarrowed =
-    context.photos.length === 1 && cells[0].rect.width < arrangedCells[0].rect.width - EPSILON;
+  // A photo that cannot span all slides as arranged lies on a blurred copy of itself that does.
+  const spansCanvas = ({ rect }: Cell): boolean => rect.width > slideCount - EPSILON;
+  const isNarrowed = spansCanvas(arrangedCells[0]) && !spansCanvas(cells[0]);
   const background = createBackground(
     isNarrowed ? 'blur' : template.background,
     cells[0].photo.frame

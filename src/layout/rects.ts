@@ -7,8 +7,8 @@ import {
 } from '@/document/geometry';
 import type { Cell } from '@/layout/Template';
 
-/** The most width that `fitAspect` leaves unused, so that no slide is left empty. */
-const MAX_UNUSED_WIDTH = 0.7;
+/** The most width that `fitAspect` leaves unused in an area that spans slides. */
+const MAX_UNUSED_WIDTH = 0.2;
 
 export function insetRect({ x, y, width, height }: Rect, inset: number): Rect {
   return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
@@ -23,8 +23,9 @@ export function resizeRect(rect: Rect, { width, height }: Size): Rect {
 /** Returns the largest centered part of `area` whose aspect is within `maxStretch` of `aspect`. */
 export function fitAspect(area: Rect, aspect: number, maxStretch: number): Rect {
   const target = clampValue(area.width / area.height, aspect / maxStretch, aspect * maxStretch);
+  const minWidth = area.width > 1 ? area.width - MAX_UNUSED_WIDTH : 0;
   return resizeRect(area, {
-    width: clampValue(area.height * target, area.width - MAX_UNUSED_WIDTH, area.width),
+    width: clampValue(area.height * target, minWidth, area.width),
     height: Math.min(area.width / target, area.height),
   });
 }

@@ -8,8 +8,11 @@ import type { Cell, LayoutContext } from '@/layout/Template';
 import { createRange } from '@/utils/createRange';
 
 const POSITION_STEP_COUNT = 24;
+/** The steps at the left, center and right of the area. */
+const ALIGNED_STEPS = [0, POSITION_STEP_COUNT / 2, POSITION_STEP_COUNT];
+const MISALIGNMENT_COST = 2;
 /** The cost of moving a narrowed cell one slide width from the center of its area. */
-const OFF_CENTER_WEIGHT = 1;
+const OFF_CENTER_WEIGHT = 0.5;
 
 /**
  * Narrows a cell that spans slides and is too wide to hold its faces, until it shows their heads,
@@ -25,11 +28,12 @@ function narrowSpanningCell(cell: Cell, { slideHeight }: LayoutContext): Cell {
   const candidates = createRange(POSITION_STEP_COUNT + 1).map((step) => {
     const x = rect.x + ((rect.width - headRect.width) * step) / POSITION_STEP_COUNT;
     const moved = { ...cell, rect: { ...headRect, x } };
-    const offCenterCost = OFF_CENTER_WEIGHT * Math.abs(x - headRect.x);
-    return {
-      moved,
-      cost: getCellsCost([moved]) + getCoverCost(moved, slideHeight) + offCenterCost,
-    };
+    const cost =
+      getCellsCost([moved]) +
+      getCoverCost(moved, slideHeight) +
+      OFF_CENTER_WEIGHT * Math.abs(x - headRect.x) +
+      (ALIGNED_STEPS.includes(step) ? 0 : MISALIGNMENT_COST);
+    return { moved, cost };
   });
   return candidates.reduce((best, other) => (other.cost < best.cost ? other : best)).moved;
 }

@@ -1,3 +1,4 @@
+import { clampValue } from '@/document/geometry';
 import type { Template } from '@/layout/Template';
 import { strip } from '@/layout/templates/strip';
 import { TEMPLATES } from '@/layout/templates/templates';
@@ -39,14 +40,18 @@ export function chooseTemplate(
 
 /** Returns the templates that support `slideCount`, then the others at a count that suits them. */
 export function listTemplateChoices(photoCount: number, slideCount: number): TemplateChoice[] {
+  if (photoCount === 0) {
+    return [];
+  }
   const choices = TEMPLATES.flatMap((template) => {
-    const supportedCount = [
-      slideCount,
-      getDefaultChoice(photoCount).slideCount,
-      photoCount + 1,
-      template.getSlideRange(photoCount).minimum,
-    ].find((count) => supportsCounts(template, photoCount, count));
-    return supportedCount === undefined ? [] : [{ template, slideCount: supportedCount }];
+    if (supportsCounts(template, photoCount, slideCount)) {
+      return [{ template, slideCount }];
+    }
+    const { minimum, maximum } = template.getSlideRange(photoCount);
+    const idealCount = Math.round(photoCount / template.idealPhotosPerSlide);
+    return maximum < minimum
+      ? []
+      : [{ template, slideCount: clampValue(idealCount, minimum, maximum) }];
   });
   return [
     ...choices.filter((choice) => choice.slideCount === slideCount),

@@ -14,7 +14,7 @@ const WEIGHTS = {
   croppedHair: 12,
   reshape: 6,
   reshapedArea: 30,
-  smallCell: 25,
+  smallCell: 6,
   sliver: 30,
   shortOverhang: 1.5,
   dividedSubject: 0.5,
@@ -25,8 +25,8 @@ const WEIGHTS = {
 };
 /** A crop that keeps a smaller share of the photo is heavy. */
 const MIN_KEPT_SHARE = 0.6;
-/** In slide widths. */
-const MIN_CELL_SIDE = 0.3;
+/** A cell with a shorter side, in slide widths, is small. */
+const MIN_CELL_SIDE = 0.45;
 /** The share of slide 1 that the first photo fills in a strong cover. */
 const COVER_SHARE = 0.6;
 /** A subject that is wider than this, in slide widths, may cross a divider at no cost. */
@@ -105,7 +105,7 @@ export function getCellsCost(cells: Cell[], lowerCells: Cell[] = []): number {
   for (const cell of cells) {
     const bounds = getCellBounds(cell);
     const shortSide = Math.min(cell.rect.width, cell.rect.height);
-    cost += WEIGHTS.smallCell * Math.max(MIN_CELL_SIDE - shortSide, 0);
+    cost += WEIGHTS.smallCell * Math.max(Math.log(MIN_CELL_SIDE / shortSide), 0) ** 2;
     cost += getCropCost(cell) + getDividerCost(cell, bounds);
     for (const lowerCell of drawnCells) {
       cost += getOcclusionCost(lowerCell, bounds);

@@ -9,24 +9,23 @@ import type { LayoutContext, Template } from '@/layout/Template';
 
 // biome-ignore format: one pattern a line
 const ONE_SLIDE_PATTERNS: Pattern[] = [
-  [[0.12, 0.24, 0.76, 0.52]],
+  [[0.12, 0.22, 0.76, 0.56]],
   [[0.34, 0.56, 0.66, 0.44]],
   [[0, 0, 0.66, 0.44]],
-  [[0, 0.04, 0.62, 0.4], [0.38, 0.56, 0.62, 0.4]],
-  [[0.38, 0.04, 0.62, 0.4], [0, 0.56, 0.62, 0.4]],
-  [[0, 0.66, 0.5, 0.34], [0.5, 0.66, 0.5, 0.34]],
+  [[0.17, 0.07, 0.66, 0.43], [0.17, 0.5, 0.66, 0.43]],
+  [[0, 0.62, 0.5, 0.38], [0.5, 0.62, 0.5, 0.38]],
+  [[0, 0, 0.5, 0.38], [0.5, 0, 0.5, 0.38]],
 ];
 // biome-ignore format: one pattern a line
 const TWO_SLIDE_PATTERNS: Pattern[] = [
-  [[0.56, 0.2, 0.42, 0.6]],
-  [[0.34, 0.44, 0.4, 0.54]],
-  [[0.02, 0.2, 0.42, 0.6]],
-  [[0.36, 0.02, 0.34, 0.45], [0.64, 0.52, 0.36, 0.46]],
-  [[0.34, 0.56, 0.32, 0.42], [0.58, 0.02, 0.36, 0.44], [0.7, 0.52, 0.3, 0.4]],
-  [[0, 0.6, 0.3, 0.4], [0.35, 0.48, 0.3, 0.4], [0.62, 0, 0.34, 0.42], [0.7, 0.6, 0.3, 0.4]],
-  [[0, 0.62, 0.3, 0.38], [0.35, 0.1, 0.3, 0.38], [0.35, 0.54, 0.3, 0.38], [0.7, 0, 0.3, 0.4], [0.7, 0.46, 0.3, 0.4]],
+  [[0.58, 0.2, 0.38, 0.6]],
+  [[0.3, 0.46, 0.4, 0.54]],
+  [[0.04, 0.2, 0.38, 0.6]],
+  [[0.34, 0.02, 0.36, 0.46], [0.62, 0.52, 0.36, 0.46]],
+  [[0, 0.58, 1 / 3, 0.42], [1 / 3, 0.58, 1 / 3, 0.42], [2 / 3, 0.58, 1 / 3, 0.42]],
+  [[0, 0, 1 / 3, 0.42], [1 / 3, 0, 1 / 3, 0.42], [2 / 3, 0, 1 / 3, 0.42]],
 ];
-const PATTERN_MAX_STRETCH = 1.2;
+const PATTERN_MAX_STRETCH = 1.7;
 const BARE_BACKDROP_COST = 2.5;
 /** For each photo of a plain grid, which is the fallback when every inset would cover a face. */
 const GRID_COST = 3;
@@ -71,6 +70,7 @@ export const backdrop: Template = {
   margin: 22,
   marginScope: 'slide',
   frameStyle: { borderWidth: 4, shadowIntensity: 45 },
+  idealPhotosPerSlide: 1.5,
   getSlideRange: (photoCount) => ({
     minimum: Math.ceil(photoCount / 3),
     maximum: photoCount === 1 ? 0 : photoCount + 1,

@@ -12,7 +12,7 @@ const PATTERN_OPTIONS = { padding: 0, maxStretch: Number.POSITIVE_INFINITY };
 /** Returns the row count at which uncropped photos cover about half of the canvas. */
 function getRowCount({ photos, slideCount, slideHeight }: LayoutContext): number {
   const aspectSum = photos.reduce((sum, { aspect }) => sum + aspect, 0);
-  const rowCount = Math.round(Math.sqrt((2 * aspectSum * slideHeight) / slideCount));
+  const rowCount = Math.floor(Math.sqrt((2 * aspectSum * slideHeight) / slideCount));
   return clampValue(rowCount, MIN_ROW_COUNT, Math.min(photos.length, MAX_ROW_COUNT));
 }
 
@@ -28,21 +28,26 @@ function createColumn(photoIndex: number, rowCount: number): Pattern {
 export const checker: Template = {
   id: 'checker',
   label: 'Checker',
-  background: 'blush',
+  background: 'clay',
   spacing: 0,
   margin: 0,
   marginScope: 'canvas',
+  idealPhotosPerSlide: 1.5,
   getSlideRange: (photoCount) => ({
-    minimum: Math.ceil(photoCount / 3),
+    minimum: Math.ceil(photoCount / 2),
     maximum: photoCount === 1 ? 0 : photoCount,
   }),
   arrangePhotos(context) {
     const rowCount = getRowCount(context);
+    const columnCount = context.photos.filter(({ index }) =>
+      [0, Math.ceil(rowCount / 2)].includes(index % rowCount)
+    ).length;
     return arrangeBlocks(context, {
       listEdges: listFlowEdges,
       listBlocks(photos) {
         const column = createColumn(photos[0].index, rowCount).slice(0, photos.length);
-        return [createPatternBlock(context, photos, column, PATTERN_OPTIONS)];
+        const block = createPatternBlock(context, photos, column, PATTERN_OPTIONS);
+        return [{ ...block, naturalWidth: context.slideCount / columnCount }];
       },
     });
   },

@@ -14,15 +14,17 @@ const PATTERNS: Pattern[] = [
   [[0, 0, 1, 0.58], [0.28, 0.58, 0.72, 0.42]],
   [[0, 0, 0.7, 0.42], [0, 0.42, 1, 0.58]],
   [[0, 0, 0.6, 0.72], [0.6, 0.52, 0.4, 0.48]],
-  [[0, 0, 1, 0.56], [0, 0.56, 0.46, 0.32], [0.46, 0.56, 0.54, 0.44]],
-  [[0, 0.1, 0.46, 0.32], [0.46, 0, 0.54, 0.42], [0.1, 0.42, 0.9, 0.58]],
-  [[0, 0, 0.8, 0.31], [0, 0.31, 1, 0.38], [0.2, 0.69, 0.8, 0.31]],
-  [[0, 0, 0.58, 0.54], [0.58, 0.12, 0.42, 0.34], [0.14, 0.54, 0.44, 0.36], [0.58, 0.46, 0.42, 0.54]],
-  [[0, 0, 0.84, 0.36], [0, 0.36, 0.5, 0.28], [0.5, 0.36, 0.5, 0.28], [0.16, 0.64, 0.84, 0.36]],
+  [[0, 0, 1, 0.56], [0, 0.56, 0.46, 0.34], [0.46, 0.56, 0.54, 0.44]],
+  [[0, 0.1, 0.46, 0.34], [0.46, 0, 0.54, 0.44], [0, 0.44, 1, 0.56]],
+  [[0, 0, 1, 1 / 3], [0, 1 / 3, 1, 1 / 3], [0, 2 / 3, 1, 1 / 3]],
+  [[0, 0, 0.56, 0.56], [0.56, 0.08, 0.44, 0.36], [0.12, 0.56, 0.44, 0.36], [0.56, 0.44, 0.44, 0.56]],
+  [[0, 0, 1, 0.36], [0, 0.36, 0.5, 0.28], [0.5, 0.36, 0.5, 0.28], [0, 0.64, 1, 0.36]],
 ];
-const PATTERN_OPTIONS = { padding: 0.06, maxStretch: 1.6 };
+const PATTERN_OPTIONS = { padding: 0.06, maxStretch: 2 };
 /** The opening photo fills slide 1 and continues a third of the way into slide 2. */
 const MAX_FEATURE_WIDTH = 1.36;
+/** Negative, so that features recur although they crop more than the groups do. */
+const FEATURE_COST = -1.5;
 /** The share of the canvas that a single photo fills; the rest is room for a caption. */
 const SINGLE_PHOTO_SHARE = 0.8;
 
@@ -31,7 +33,7 @@ function createFeatureBlock(context: LayoutContext, photo: LayoutPhoto): Block {
     kind: 'feature',
     photoCount: 1,
     naturalWidth: Math.min(photo.aspect * context.slideHeight, MAX_FEATURE_WIDTH),
-    cost: -1,
+    cost: FEATURE_COST,
     createCells: (left, right) => [createFullBleedCell(context, photo, left, right)],
   };
 }
@@ -44,6 +46,7 @@ export const editorial: Template = {
   spacing: 12,
   margin: 30,
   marginScope: 'canvas',
+  idealPhotosPerSlide: 1.5,
   getSlideRange: (photoCount) => ({
     ...getStandardSlideRange(photoCount),
     minimum: Math.max(Math.ceil(photoCount / 3), 2),
@@ -62,7 +65,7 @@ export const editorial: Template = {
           : listPatternBlocks(context, photos, PATTERNS, PATTERN_OPTIONS)),
       ],
       repeatCost: 6,
-      breakCost: 0.6,
+      breakCost: 1,
     });
   },
 };

@@ -9,7 +9,7 @@ import { createRange } from '@/utils/createRange';
 const ROW_GAP = 0.05;
 const MIN_OUTER_GAP = 0.08;
 /** A row is this much taller than its uncropped photos, since the perforated edges cover a part. */
-const ROW_HEIGHT_FACTOR = 1.15;
+const ROW_HEIGHT_FACTOR = 1.25;
 /** Below 1, so that fewer and taller rows are preferred. */
 const ROW_COUNT_FACTOR = 0.95;
 
@@ -22,6 +22,7 @@ export const film: Template = {
   margin: 0,
   marginScope: 'canvas',
   frameStyle: { borderStyle: 'film', borderWidth: 18, borderColor: INKS.black.color },
+  idealPhotosPerSlide: 2,
   getSlideRange: getStandardSlideRange,
   arrangePhotos(context) {
     const { photos, slideCount, slideHeight } = context;

@@ -15,6 +15,7 @@ export const gallery: Template = {
   margin: 30,
   marginScope: 'slide',
   frameStyle: { borderWidth: 10, shadowIntensity: 30 },
+  idealPhotosPerSlide: 2,
   getSlideRange: getStandardSlideRange,
   arrangePhotos: (context) =>
     arrangeBlocks(context, {

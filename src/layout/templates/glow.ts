@@ -23,7 +23,8 @@ export const glow: Template = {
   spacing: 12,
   margin: 26,
   marginScope: 'canvas',
-  frameStyle: { cornerRadius: 16, shadowIntensity: 40 },
+  frameStyle: { borderWidth: 1, cornerRadius: 16, shadowIntensity: 60 },
+  idealPhotosPerSlide: 1.5,
   getSlideRange: getStandardSlideRange,
   arrangePhotos(context) {
     const options = { padding: context.spacing / 2, maxStretch: Number.POSITIVE_INFINITY };

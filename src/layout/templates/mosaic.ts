@@ -12,6 +12,7 @@ export const mosaic: Template = {
   spacing: 3,
   margin: 0,
   marginScope: 'canvas',
+  idealPhotosPerSlide: 2,
   getSlideRange: (photoCount) => ({
     ...getStandardSlideRange(photoCount),
     maximum: photoCount - 1,

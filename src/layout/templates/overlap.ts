@@ -1,39 +1,46 @@
+import { INKS } from '@/document/inks';
 import { listPatternBlocks, type Pattern } from '@/layout/blocks/patternBlocks';
 import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
 import { listFlowEdges } from '@/layout/search/edges';
-import { getStandardSlideRange } from '@/layout/slideRange';
 import type { Template } from '@/layout/Template';
 
 // biome-ignore format: one pattern a line
-const PATTERNS: Pattern[] = [
-  [[0, 0, 1, 0.74]],
-  [[0, 0.26, 1, 0.74]],
-  [[0, 0, 0.7, 0.6], [0.42, 0.48, 0.58, 0.52]],
-  [[0, 0.4, 0.7, 0.6], [0.42, 0, 0.58, 0.52]],
-  [[0, 0, 0.74, 0.56], [0.54, 0.38, 0.46, 0.36], [0.12, 0.64, 0.52, 0.36]],
-  [[0.1, 0, 0.52, 0.36], [0.54, 0.18, 0.46, 0.36], [0.04, 0.46, 0.74, 0.54]],
-  [[0, 0, 0.68, 0.4], [0.36, 0.32, 0.64, 0.36], [0.04, 0.62, 0.64, 0.38]],
-  [[0, 0, 0.62, 0.32], [0.44, 0.23, 0.56, 0.29], [0.02, 0.46, 0.56, 0.29], [0.4, 0.68, 0.6, 0.32]],
+const HIGH_FIRST_PATTERNS: Pattern[] = [
+  [[0, 0, 1, 0.76]],
+  [[0, 0, 0.66, 0.72], [0.52, 0.44, 0.48, 0.56]],
+  [[0, 0, 0.76, 0.58], [0.34, 0.48, 0.66, 0.52]],
 ];
-const PATTERN_OPTIONS = { padding: -0.04, maxStretch: Number.POSITIVE_INFINITY };
+// biome-ignore format: one pattern a line
+const LOW_FIRST_PATTERNS: Pattern[] = [
+  [[0, 0.24, 1, 0.76]],
+  [[0, 0.28, 0.66, 0.72], [0.52, 0, 0.48, 0.56]],
+  [[0, 0.42, 0.76, 0.58], [0.34, 0, 0.66, 0.52]],
+];
+const PATTERN_OPTIONS = { padding: -0.07, maxStretch: Number.POSITIVE_INFINITY };
 
-/** Upright photos that step between the top and bottom edges and overlap at their corners. */
+/** Upright photos that step up and down and overlap at their corners. */
 export const overlap: Template = {
   id: 'overlap',
   label: 'Overlap',
-  background: 'forest',
+  background: 'sage',
   spacing: 0,
-  margin: 0,
+  margin: 16,
   marginScope: 'canvas',
-  frameStyle: { shadowIntensity: 55 },
+  // A border in the background's color cuts each photo out of the one below.
+  frameStyle: { borderWidth: 6, borderColor: INKS.sage.color },
+  idealPhotosPerSlide: 1.5,
   getSlideRange: (photoCount) => ({
-    ...getStandardSlideRange(photoCount),
+    minimum: Math.ceil(photoCount / 2),
     maximum: photoCount === 1 ? 0 : photoCount + 1,
   }),
   arrangePhotos: (context) =>
     arrangeBlocks(context, {
       listEdges: listFlowEdges,
-      listBlocks: (photos) => listPatternBlocks(context, photos, PATTERNS, PATTERN_OPTIONS),
-      repeatCost: 2,
+      listBlocks(photos) {
+        const patterns = photos[0].index % 2 === 0 ? HIGH_FIRST_PATTERNS : LOW_FIRST_PATTERNS;
+        return listPatternBlocks(context, photos, patterns, PATTERN_OPTIONS);
+      },
+      repeatCost: 1,
+      breakCost: 1,
     }),
 };

@@ -7,17 +7,37 @@ import { repeatFrame } from '@/layout/repeatedFrame';
 import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
 import { listSlideEdges } from '@/layout/search/edges';
 import { getStandardSlideRange } from '@/layout/slideRange';
-import type { Template } from '@/layout/Template';
+import type { Cell, LayoutContext, Template } from '@/layout/Template';
 
 const MIN_PANORAMA_SLIDE_COUNT = 2;
-const MAX_PANORAMA_SLIDE_COUNT = 8;
+const MAX_PANORAMA_SLIDE_COUNT = 7;
+/** An earlier photo is preferred while its aspect is at least this share of the widest. */
+const SIMILAR_ASPECT_SHARE = 0.8;
 
-/** Returns the other photos, then the panorama again if the photo limit allows it. */
-function listClosingPhotos(photos: LayoutPhoto[], widest: LayoutPhoto): LayoutPhoto[] {
-  const others = photos.filter((photo) => photo !== widest);
-  const frames = photos.map(({ frame }) => frame);
-  const fullView = createLayoutPhoto(repeatFrame(widest.frame, frames), photos.length);
-  return photos.length < MAX_PHOTO_COUNT ? [...others, fullView] : others;
+/** The full view is one more photo frame, which the photo limit may not allow. */
+function countFullViews(photoCount: number): number {
+  return photoCount < MAX_PHOTO_COUNT ? 1 : 0;
+}
+
+function countLeastOtherSlides(photoCount: number): number {
+  return getStandardSlideRange(photoCount - 1).minimum + countFullViews(photoCount);
+}
+
+/** Arranges `photos`, uncropped, on the slides between `left` and `right`. */
+function arrangeUncropped(
+  context: LayoutContext,
+  photos: LayoutPhoto[],
+  left: number,
+  right: number
+): Cell[] {
+  if (photos.length === 0) {
+    return [];
+  }
+  const partContext = { ...context, photos, slideCount: right - left };
+  return arrangeBlocks(partContext, {
+    listEdges: listSlideEdges,
+    listBlocks: (remainingPhotos) => listSlideBlocks(partContext, remainingPhotos, 1),
+  }).map(({ photo, rect }) => ({ photo, rect: { ...rect, x: rect.x + left } }));
 }
 
 /** The widest photo spans the first slides. The others follow, and its full view closes. */
@@ -28,28 +48,34 @@ export const panorama: Template = {
   spacing: 8,
   margin: 16,
   marginScope: 'slide',
+  idealPhotosPerSlide: 1.4,
   getSlideRange: (photoCount) => ({
-    minimum: MIN_PANORAMA_SLIDE_COUNT + getStandardSlideRange(photoCount).minimum,
+    minimum: MIN_PANORAMA_SLIDE_COUNT + countLeastOtherSlides(photoCount),
     maximum: MAX_PANORAMA_SLIDE_COUNT + photoCount,
   }),
   arrangePhotos(context) {
-    const widest = context.photos.reduce((best, other) =>
-      other.aspect > best.aspect ? other : best
+    const { photos, slideCount, slideHeight } = context;
+    const widest = photos.reduce((best, other) =>
+      best.aspect >= other.aspect * SIMILAR_ASPECT_SHARE ? best : other
     );
-    const photos = listClosingPhotos(context.photos, widest);
-    const width = clampValue(
-      Math.max(Math.round(widest.aspect * context.slideHeight), MIN_PANORAMA_SLIDE_COUNT),
-      context.slideCount - photos.length,
-      context.slideCount - getStandardSlideRange(photos.length).minimum
+    const others = photos.filter((photo) => photo !== widest);
+    const repeatedFrame = repeatFrame(
+      widest.frame,
+      photos.map(({ frame }) => frame)
     );
-    const closingContext = { ...context, photos, slideCount: context.slideCount - width };
-    const closingCells = arrangeBlocks(closingContext, {
-      listEdges: listSlideEdges,
-      listBlocks: (remainingPhotos) => listSlideBlocks(closingContext, remainingPhotos, 1),
-    });
+    const fullViews = countFullViews(photos.length)
+      ? [createLayoutPhoto(repeatedFrame, photos.length)]
+      : [];
+    const fullViewLeft = slideCount - fullViews.length;
+    const panoramaRight = clampValue(
+      Math.max(Math.round(widest.aspect * slideHeight), MIN_PANORAMA_SLIDE_COUNT),
+      fullViewLeft - others.length,
+      slideCount - countLeastOtherSlides(photos.length)
+    );
     return [
-      createFullBleedCell(context, widest, 0, width),
-      ...closingCells.map(({ photo, rect }) => ({ photo, rect: { ...rect, x: rect.x + width } })),
+      createFullBleedCell(context, widest, 0, panoramaRight),
+      ...arrangeUncropped(context, others, panoramaRight, fullViewLeft),
+      ...arrangeUncropped(context, fullViews, fullViewLeft, slideCount),
     ];
   },
 };

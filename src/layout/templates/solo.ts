@@ -12,6 +12,7 @@ export const solo: Template = {
   spacing: 0,
   margin: 20,
   marginScope: 'slide',
+  idealPhotosPerSlide: 1,
   getSlideRange: (photoCount) => ({ ...getStandardSlideRange(photoCount), minimum: photoCount }),
   arrangePhotos: (context) =>
     arrangeBlocks(context, {

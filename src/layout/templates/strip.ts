@@ -12,6 +12,7 @@ export const strip: Template = {
   spacing: 0,
   margin: 0,
   marginScope: 'canvas',
+  idealPhotosPerSlide: 0.85,
   getSlideRange: (photoCount) => ({ minimum: Math.ceil(photoCount / 2), maximum: MAX_SLIDE_COUNT }),
   arrangePhotos: (context) =>
     arrangeBlocks(context, {

@@ -11,6 +11,7 @@ export const wall: Template = {
   spacing: 4,
   margin: 4,
   marginScope: 'slide',
+  idealPhotosPerSlide: 3,
   getSlideRange: (photoCount) => ({ minimum: 1, maximum: photoCount - 1 }),
   arrangePhotos: (context) =>
     arrangeBlocks(context, {

@@ -1,0 +1,78 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SceneThumbnail } from '@/components/SceneThumbnail';
+import { SelectionRing } from '@/components/SelectionRing';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { clampValue } from '@/document/geometry';
+import type { Project } from '@/document/schema';
+import { useEditor } from '@/features/editor/useEditor';
+import { applyTemplate } from '@/layout/applyTemplate';
+import type { TemplateChoice } from '@/layout/templateChoices';
+import { formatCount } from '@/utils/formatCount';
+import { playSelectionHaptic } from '@/utils/haptics';
+import { mergeClassNames } from '@/utils/mergeClassNames';
+
+/** A longer layout shows its first slides only. */
+const MAX_THUMBNAIL_WIDTH = 220;
+
+interface TemplateTileProps extends TemplateChoice {
+  /** Undefined until it is computed. */
+  preview: Project | undefined;
+  /** The size of one slide in the thumbnail, in points. */
+  slideWidth: number;
+  slideHeight: number;
+  isSelected: boolean;
+  changesSlideCount: boolean;
+}
+
+export const TemplateTile = memo(function TemplateTile({
+  template,
+  slideCount,
+  preview,
+  slideWidth,
+  slideHeight,
+  isSelected,
+  changesSlideCount,
+}: TemplateTileProps): ReactNode {
+  const { applyEdit } = useEditor();
+  const visibleCount = clampValue(Math.floor(MAX_THUMBNAIL_WIDTH / slideWidth), 1, slideCount);
+  const width = visibleCount * slideWidth;
+  const label = changesSlideCount
+    ? `${template.label} · ${formatCount(slideCount, 'slide')}`
+    : template.label;
+
+  function handlePress(): void {
+    playSelectionHaptic();
+    applyEdit((project) => applyTemplate(project, template, slideCount));
+  }
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      className="min-w-11 gap-1.5"
+      onPress={handlePress}
+    >
+      <View className="rounded-thumbnail bg-control" style={{ width, height: slideHeight }}>
+        {preview && (
+          <SceneThumbnail
+            document={{ ...preview, slideCount: visibleCount }}
+            width={width}
+            className="rounded-thumbnail"
+          />
+        )}
+        <View className="pointer-events-none absolute inset-0 rounded-thumbnail border border-hairline" />
+        {isSelected && <SelectionRing />}
+      </View>
+      <Text
+        variant="caption"
+        isMuted={!isSelected}
+        className={mergeClassNames(isSelected && 'font-semibold')}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});

@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import type { Project } from '@/document/schema';
+import { useEditor } from '@/features/editor/useEditor';
+import { applyTemplate } from '@/layout/applyTemplate';
+import { getLayoutFrames } from '@/layout/repeatedFrame';
+import { listTemplateChoices, type TemplateChoice } from '@/layout/templateChoices';
+
+/** A slider drag recomputes the previews once, when it pauses. */
+const UPDATE_DEBOUNCE_MS = 120;
+
+/**
+ * Returns the project as each template lays it out, by template id. It computes one layout a task,
+ * so that neither opening the panel nor a touch waits for all of them.
+ */
+export function useTemplatePreviews(): Partial<Record<string, Project>> {
+  const { project$ } = useEditor();
+  const [previews, setPreviews] = useState<Record<string, Project>>({});
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function computePreviews(project: Project, choices: TemplateChoice[]): void {
+      if (choices.length === 0) {
+        return;
+      }
+      const { template, slideCount } = choices[0];
+      const isCurrent = template.id === project.templateId;
+      const preview = isCurrent ? project : applyTemplate(project, template, slideCount);
+      setPreviews((previous) => ({ ...previous, [template.id]: preview }));
+      timer = setTimeout(() => computePreviews(project, choices.slice(1)), 0);
+    }
+
+    function schedulePreviews(project: Project, delayMs: number): void {
+      const choices = listTemplateChoices(getLayoutFrames(project).length, project.slideCount);
+      clearTimeout(timer);
+      timer = setTimeout(() => computePreviews(project, choices), delayMs);
+    }
+
+    schedulePreviews(project$.peek(), 0);
+    const unsubscribe = project$.onChange(({ value }) =>
+      schedulePreviews(value, UPDATE_DEBOUNCE_MS)
+    );
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [project$]);
+
+  return previews;
+}
