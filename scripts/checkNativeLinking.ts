@@ -40,13 +40,20 @@ function getSpecName(packageName: string): string | undefined {
   return JSON.parse(manifest).codegenConfig?.name;
 }
 
-const nativeDependencies = Object.keys(dependencies).filter((packageName) =>
-  existsSync(`node_modules/${packageName}/android`)
-);
-const packageNames = [...nativeDependencies, ...readdirSync('modules')];
-const specNames = nativeDependencies.flatMap((packageName) => getSpecName(packageName) ?? []);
+function hasNativeCode(packageName: string, platform: Platform): boolean {
+  const directoryNames = platform === 'ios' ? ['ios', 'apple'] : ['android'];
+  return directoryNames.some((name) => existsSync(`node_modules/${packageName}/${name}`));
+}
+
+const localModuleNames = readdirSync('modules').filter((name) => !name.startsWith('.'));
 
 for (const platform of PLATFORMS) {
+  const nativeDependencies = Object.keys(dependencies).filter((name) =>
+    hasNativeCode(name, platform)
+  );
+  const packageNames = [...nativeDependencies, ...localModuleNames];
+  const specNames = nativeDependencies.flatMap((name) => getSpecName(name) ?? []);
+
   const linkedNames = getLinkedPackageNames(platform);
   const unlinkedNames = packageNames.filter((name) => !linkedNames.includes(name));
   assert(unlinkedNames.length === 0, `${platform} autolinking misses packages ${unlinkedNames}`);
