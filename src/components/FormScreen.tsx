@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/Screen';
@@ -10,6 +10,7 @@ interface FormScreenProps {
   title: string;
   subtitle?: string;
   headerAction?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -18,6 +19,7 @@ export function FormScreen({
   title,
   subtitle,
   headerAction,
+  scrollRef,
   children,
 }: FormScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
@@ -27,7 +29,11 @@ export function FormScreen({
   return (
     <Screen>
       <ScreenHeader trailing={headerAction} />
-      <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollRef}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+      >
         <View
           className="w-full max-w-[560px] self-center px-4"
           style={{ paddingBottom: bottom + keyboardInset + 24 }}

@@ -45,7 +45,8 @@ export function ScreenGrid<T extends { id: string }>({
       maintainVisibleContentPosition={false}
       style={{ flex: 1 }}
       contentContainerStyle={{
-        paddingHorizontal: GUTTER - gap / 2,
+        paddingLeft: GUTTER - gap / 2,
+        paddingRight: GUTTER - gap / 2,
         paddingBottom: insets.bottom + GUTTER,
       }}
       ListHeaderComponent={<View style={{ paddingHorizontal: gap / 2 }}>{header}</View>}

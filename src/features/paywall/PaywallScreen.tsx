@@ -34,7 +34,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const { entitlement, feedback } = useSystems();
   const isPro = useValue(() => entitlement.entitlement$.get().isPro);
   const purchase = usePurchase();
-  const { height, isShort } = useWindowLayout();
+  const { height, isShort, widthClass } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const safeHeight = height - insets.top - insets.bottom;
 
@@ -66,7 +66,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         <View
           className={mergeClassNames(
             'w-full',
-            isShort ? 'flex-row items-start' : 'max-w-[560px] gap-5'
+            isShort ? 'flex-row items-start' : 'max-w-[560px] gap-5',
+            widthClass === 'compact' && 'grow justify-between'
           )}
           style={{ paddingBottom: insets.bottom }}
         >
@@ -75,7 +76,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
               openDocument={route.params?.document}
               height={getSlideRowHeight(safeHeight, isShort)}
             />
-            <ProBenefits isCompact={safeHeight < COMPACT_HEIGHT} />
+            {/* The compact form makes room for a problem's notice. */}
+            <ProBenefits isCompact={safeHeight < COMPACT_HEIGHT || purchase.problem !== null} />
           </View>
           <View className={mergeClassNames('px-6', isShort && 'flex-1')}>
             <PurchaseForm purchase={purchase} />

@@ -1,7 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import Mail from 'lucide-react-native/icons/mail';
-import { type ReactNode, useEffect, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Keyboard, type ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
@@ -26,6 +26,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   const draft = useValue(draft$);
   const [submitResult, setSubmitResult] = useState<MailResult | 'invalid' | null>(null);
   const { isRunning, runTask } = useExclusiveTask();
+  const scrollRef = useRef<ScrollView>(null);
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const errorSummary = route.params?.errorSummary.slice(0, MAX_ERROR_SUMMARY_LENGTH);
 
@@ -38,6 +39,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   async function submitReport(): Promise<void> {
     if (getMessageError(draft.message) !== null) {
       setSubmitResult('invalid');
+      scrollRef.current?.scrollTo({ y: 0 });
       return;
     }
     Keyboard.dismiss();
@@ -62,7 +64,8 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   return (
     <FormScreen
       title="Report a problem"
-      subtitle="Your report goes to our team from your own mail app."
+      subtitle="It goes to our team from your own mail app."
+      scrollRef={scrollRef}
       headerAction={
         isKeyboardOpen && <Button label="Send" variant="link" size="small" onPress={handleSend} />
       }

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { MAX_PHOTO_COUNT } from '@/document/limits';
+
+interface ShelfFooterProps {
+  selectedCount: number;
+  onUsePhotos(): void;
+}
+
+export function ShelfFooter({ selectedCount, onUsePhotos }: ShelfFooterProps): ReactNode {
+  const { bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      className="border-hairline border-t bg-surface-raised"
+      style={{ paddingBottom: bottom, marginLeft: -left, marginRight: -right }}
+    >
+      <View className="w-full max-w-[560px] flex-row items-center gap-3 self-center px-4 py-2.5">
+        <Text aria-live="polite" variant="caption" isMuted className="flex-1">
+          {selectedCount === 0
+            ? 'Tap to select.\nHold to remove.'
+            : `${selectedCount} of ${MAX_PHOTO_COUNT} selected`}
+        </Text>
+        <Button label="Use photos" disabled={selectedCount === 0} onPress={onUsePhotos} />
+      </View>
+    </View>
+  );
+}
