@@ -20,11 +20,10 @@ import {
 import { createFakeShareReceiver, type FakeShareReceiver } from '@test/fakes/FakeShareReceiver';
 import { FAKE_CONFIGURATION, FAKE_DEVICE_INFO } from '@test/fakes/fakeConfiguration';
 import { createFakeSystemFontSource } from '@test/fakes/fakeSystemFontSource';
-import { createSearchClient } from '@/services/createSearchClient';
 import type { Services } from '@/services/Services';
 import samplePhotos from './public/sample-photos/manifest.json';
 import { loadBrowserBlobStore } from './stand-ins/browserBlobStore';
-import { fetchBytes, getSearchUrl } from './stand-ins/browserNetwork';
+import { createBrowserSearchClient, fetchBytes } from './stand-ins/browserNetwork';
 import { createBrowserPhotoDecoder } from './stand-ins/browserPhotoDecoder';
 import { loadBrowserSubjectDetector } from './stand-ins/browserSubjectDetector';
 
@@ -71,7 +70,7 @@ export async function createPreviewDevice(): Promise<PreviewDevice> {
     mailComposer: createFakeMailComposer(),
     photoDecoder,
     photoLibrary: createFakePhotoLibrary(blobStore, libraryState$),
-    searchClient: createSearchClient(getSearchUrl()),
+    searchClient: createBrowserSearchClient(),
     shareReceiver: createFakeShareReceiver(blobStore),
     subjectDetector: await loadBrowserSubjectDetector(photoDecoder),
     systemFontSource: createFakeSystemFontSource(),

@@ -1,7 +1,15 @@
-import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { TextField } from '@/components/TextField';
+import { setSearchBackground } from '@/document/searchEdits';
+import { ImageSearch } from '@/features/editor/panels/search/ImageSearch';
+import { useEditor } from '@/features/editor/useEditor';
 
+/** The Background panel's Search tab. */
 export function BackgroundSearch(): ReactNode {
-  return <TextField isInSheet icon={Search} label="Search backgrounds" />;
+  const { applyEdit } = useEditor();
+  return (
+    <ImageSearch
+      kind="background"
+      onDownloaded={(image) => applyEdit((project) => setSearchBackground(project, image))}
+    />
+  );
 }
