@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import type { Project } from '@/document/schema';
 import { ViewportProvider } from '@/features/editor/canvas/ViewportProvider';
 import { EditorWorkspace } from '@/features/editor/EditorWorkspace';
+import { PhotoDragProvider } from '@/features/editor/panels/photo/PhotoDragProvider';
 import { EditorContext } from '@/features/editor/useEditor';
 import { useEditorLifecycle } from '@/features/editor/useEditorLifecycle';
 import type { ScreenProps } from '@/features/routes';
@@ -17,7 +18,9 @@ function OpenEditor({ project }: { project: Project }): ReactNode {
   return (
     <EditorContext value={useEditorLifecycle(project)}>
       <ViewportProvider>
-        <EditorWorkspace />
+        <PhotoDragProvider>
+          <EditorWorkspace />
+        </PhotoDragProvider>
       </ViewportProvider>
     </EditorContext>
   );

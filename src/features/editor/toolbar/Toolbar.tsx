@@ -11,13 +11,12 @@ import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { DockBar } from '@/features/editor/toolbar/DockBar';
 import { EdgeFade } from '@/features/editor/toolbar/EdgeFade';
 import { ToolButton } from '@/features/editor/toolbar/ToolButton';
 import { useEditor } from '@/features/editor/useEditor';
-import { TOOLBAR_HEIGHT, useEditorMetrics } from '@/features/editor/useEditorMetrics';
+import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
 import type { PanelId } from '@/systems/editor';
-import { FLOATING_SHADOW } from '@/theme/shadows';
-import { mergeClassNames } from '@/utils/mergeClassNames';
 
 const TOOLS: { panelId: PanelId; label: string; icon: LucideIcon }[] = [
   { panelId: 'layout', label: 'Layout', icon: LayoutDashboard },
@@ -34,23 +33,9 @@ const TOOLS: { panelId: PanelId; label: string; icon: LucideIcon }[] = [
 export function Toolbar(): ReactNode {
   const editor = useEditor();
   const activePanel = useValue(editor.activePanel$);
-  const { isToolbarFloating, toolbarBottom } = useEditorMetrics();
+  const { isToolbarFloating } = useEditorMetrics();
   return (
-    <View
-      role="toolbar"
-      aria-label="Tools"
-      className={mergeClassNames(
-        'flex-row items-center border-hairline bg-surface-raised',
-        isToolbarFloating
-          ? 'max-w-[98%] self-center rounded-full border pr-2.5 pl-4'
-          : 'border-t pr-3 pl-1'
-      )}
-      style={
-        isToolbarFloating
-          ? { ...FLOATING_SHADOW, height: TOOLBAR_HEIGHT, marginBottom: toolbarBottom }
-          : { height: TOOLBAR_HEIGHT + toolbarBottom, paddingBottom: toolbarBottom }
-      }
-    >
+    <DockBar label="Tools" className={isToolbarFloating ? 'pr-2.5 pl-4' : 'pr-3 pl-1'}>
       <View className="shrink grow">
         <ScrollView
           horizontal
@@ -73,6 +58,6 @@ export function Toolbar(): ReactNode {
         <EdgeFade />
       </View>
       <Button label="Save" size="small" className="px-5" onPress={() => editor.openPanel('save')} />
-    </View>
+    </DockBar>
   );
 }
