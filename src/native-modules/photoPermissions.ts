@@ -28,7 +28,7 @@ export function createIosPhotoPermissions(onChange: () => void): PhotoPermission
   let isObserving = false;
 
   function handleStatus(status: CameraRollAuthorizationStatus): PhotoAccess {
-    // Observing the library without access would show the permission prompt.
+    // Photos can hang when an observer registers before access is granted.
     if (!isObserving && (status === 'granted' || status === 'limited')) {
       isObserving = true;
       cameraRollEventEmitter.addListener('onLibrarySelectionChange', onChange);
