@@ -4,9 +4,11 @@ import type { Box } from '@/document/schema';
 
 const MIN_FACE_SCORE = 0.6;
 /** A candidate below `MIN_FACE_SCORE` is only a reason to search at a higher resolution. */
-const MIN_CANDIDATE_SCORE = 0.3;
+const MIN_CANDIDATE_SCORE = 0.35;
 /** In pixels. The model's score falls off for narrower faces. */
 const SMALL_FACE_WIDTH = 20;
+/** Share of the photo's short side. Smaller detections are mostly texture, and never a subject. */
+const MIN_FACE_SIZE = 0.025;
 /** Candidates show the same face when they share more than this part of the smaller one. */
 const SAME_FACE_OVERLAP = 0.5;
 /** A candidate is partial when its tile holds less than this part of it. */
@@ -73,6 +75,7 @@ function averageByScore(group: FaceCandidate[]): Box {
 export function mergeFaceCandidates(candidates: FaceCandidate[]): Box[] {
   const rankedCandidates = candidates
     .filter(({ score }) => score >= MIN_FACE_SCORE)
+    .filter(({ width, height }) => Math.max(width, height) >= MIN_FACE_SIZE)
     .sort(
       (first, second) =>
         Number(first.isPartial) - Number(second.isPartial) || second.score - first.score

@@ -2,6 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { dropPhoto } from '@/document/dropPhoto';
 import { canAddPhoto } from '@/document/frameEdits';
 import { MAX_PHOTO_COUNT } from '@/document/limits';
 import { addPhoto } from '@/document/photoEdits';
@@ -47,6 +48,9 @@ export function AddPhotoPanel(): ReactNode {
           addPhotoFrame((project, frameId) =>
             addPhoto(project, frameId, source, editor.visibleSlideIndex$.peek())
           )
+        }
+        onDrop={(source, point) =>
+          addPhotoFrame((project, frameId) => dropPhoto(project, frameId, source, point))
         }
       />
     </Panel>

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -17,6 +17,9 @@ interface DraggablePhotoProps {
 /** A long press starts a drag. Any earlier movement scrolls the list instead. */
 export function DraggablePhoto({ assetRef, children, onRelease }: DraggablePhotoProps): ReactNode {
   const { pointer, setDraggedAssetRef } = usePhotoDrag();
+  // The gesture never ends when the panel closes during a drag.
+  useEffect(() => () => setDraggedAssetRef(null), [setDraggedAssetRef]);
+
   const gesture = useMemo(
     () =>
       Gesture.Pan()

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import type { Point } from '@/document/geometry';
 import type { PhotoSource } from '@/document/schema';
+import { useViewport } from '@/features/editor/canvas/useViewport';
 import { ChooserCell } from '@/features/editor/panels/photo/ChooserCell';
 import { DraggablePhoto } from '@/features/editor/panels/photo/DraggablePhoto';
 import { usePhotoChoice } from '@/features/editor/panels/photo/usePhotoChoice';
@@ -25,13 +26,14 @@ interface PhotoChooserProps {
 export function PhotoChooser({ onChoose, onDrop }: PhotoChooserProps): ReactNode {
   const browser = useLibraryBrowser();
   const { pendingAssetRef$, choosePhoto } = usePhotoChoice();
+  const { convertWindowPoint } = useViewport();
   const { width } = useEditorMetrics().panel;
   const hasAlbums = useValue(() => canChooseAlbum(browser.state$.get()));
 
   const renderCell = useCallback(
     (cell: PhotoCellProps) => {
       function dropPhoto(assetRef: string, windowPoint: Point): void {
-        const canvasPoint = windowPoint;
+        const canvasPoint = convertWindowPoint(windowPoint);
         if (canvasPoint) {
           void choosePhoto(assetRef, (source) => onDrop?.(source, canvasPoint));
         }
@@ -51,7 +53,7 @@ export function PhotoChooser({ onChoose, onDrop }: PhotoChooserProps): ReactNode
         content
       );
     },
-    [choosePhoto, onChoose, onDrop, pendingAssetRef$]
+    [choosePhoto, convertWindowPoint, onChoose, onDrop, pendingAssetRef$]
   );
 
   return (
