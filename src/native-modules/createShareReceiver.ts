@@ -1,5 +1,4 @@
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
-import isEqual from 'fast-deep-equal';
 import { Linking } from 'react-native';
 import { addForegroundListener } from '@/native-modules/addForegroundListener';
 import { callNative } from '@/native-modules/nativeError';
@@ -19,8 +18,6 @@ function getSharedUris(): string[] {
 export function createShareReceiver(
   decoderModule: Pick<PhotoDecoderModule, 'getFileName'>
 ): ShareReceiver {
-  let lastReadUris: string[] = [];
-
   async function describeFile(uri: string): Promise<SharedFile> {
     const lastSegment = uri.slice(uri.lastIndexOf('/') + 1);
     if (uri.startsWith('content://')) {
@@ -31,17 +28,9 @@ export function createShareReceiver(
 
   return {
     getSharedFiles: () =>
-      callNative('read the shared files', [], () => {
-        lastReadUris = getSharedUris();
-        return Promise.all(lastReadUris.map(describeFile));
-      }),
+      callNative('read the shared files', [], () => Promise.all(getSharedUris().map(describeFile))),
     clearSharedFiles: () =>
-      callNative('clear the shared files', [], async () => {
-        // A share that arrived since the last read has replaced the one that was read.
-        if (isEqual(getSharedUris(), lastReadUris)) {
-          clearSharedPayloads();
-        }
-      }),
+      callNative('clear the shared files', [], async () => clearSharedPayloads()),
     addShareListener(listener) {
       const removeForegroundListener = addForegroundListener(listener);
       const linkSubscription = Linking.addEventListener('url', ({ url }) => {
