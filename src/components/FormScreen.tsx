@@ -24,19 +24,20 @@ export function FormScreen({
 }: FormScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  // `automaticallyAdjustKeyboardInsets` exists only on iOS.
+  // `automaticallyAdjustKeyboardInsets` is iOS only. Android shows the focused field on a resize.
   const keyboardInset = Platform.OS === 'android' ? keyboardHeight : 0;
   return (
     <Screen>
       <ScreenHeader trailing={headerAction} />
       <ScrollView
         ref={scrollRef}
+        style={{ marginBottom: keyboardInset }}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
       >
         <View
           className="w-full max-w-[560px] self-center px-4"
-          style={{ paddingBottom: bottom + keyboardInset + 24 }}
+          style={{ paddingBottom: bottom + 24 }}
         >
           <ScreenTitle title={title} subtitle={subtitle} />
           <View className="gap-5">{children}</View>

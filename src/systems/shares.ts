@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import { getErrorCode } from '@/services/ServiceError';
 import type { Services } from '@/services/Services';
@@ -66,10 +65,7 @@ export function createShareStore(
       }
     }
     feedback.showToast(describeImport(files.length, failures));
-    // A share that arrived during the copy has replaced this one, and its own import is queued.
-    if (isEqual(await shareReceiver.getSharedFiles(), files)) {
-      await shareReceiver.clearSharedFiles();
-    }
+    await shareReceiver.clearSharedFiles();
   }
 
   return { importShare: () => runBestEffort('import a share', () => runSerially(importShare)) };

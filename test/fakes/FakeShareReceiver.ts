@@ -10,15 +10,20 @@ export interface FakeShareReceiver extends ShareReceiver {
 export function createFakeShareReceiver(blobStore: BlobStore): FakeShareReceiver {
   const shareEvent = event();
   let unreadFiles: { key: string; fileName: string }[] = [];
+  let lastReadFiles = unreadFiles;
   let fileCount = 0;
 
   return {
-    getSharedFiles: async () =>
-      unreadFiles.map(({ key, fileName }) => ({ uri: blobStore.getUri(key), fileName })),
+    async getSharedFiles() {
+      lastReadFiles = unreadFiles;
+      return unreadFiles.map(({ key, fileName }) => ({ uri: blobStore.getUri(key), fileName }));
+    },
     async clearSharedFiles() {
-      const clearedFiles = unreadFiles;
-      unreadFiles = [];
-      await Promise.all(clearedFiles.map(({ key }) => blobStore.deleteBlob(key)));
+      // Like the phone adapter, it keeps a share that arrived since the last read.
+      if (unreadFiles === lastReadFiles) {
+        unreadFiles = [];
+      }
+      await Promise.all(lastReadFiles.map(({ key }) => blobStore.deleteBlob(key)));
     },
     addShareListener: (listener) => shareEvent.on(() => listener()),
     async sharePhotos(files) {

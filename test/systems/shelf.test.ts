@@ -43,7 +43,7 @@ describe('sharing in', () => {
     expect(getShelfPaths(systems)).toHaveLength(1);
   });
 
-  it('does not clear a share that arrives during an import', async () => {
+  it('imports a share that arrived during an earlier import', async () => {
     const { importFile } = services.fileStorage;
     jest.spyOn(services.fileStorage, 'importFile').mockImplementationOnce(async (uri, path) => {
       await importFile(uri, path);
