@@ -68,5 +68,5 @@ test('the saved file is the same at any screen density', async ({ page, browser 
 
   const [slide] = await saveSlides(page);
 
-  expect(slide.equals(denseSlide)).toBe(true);
+  expect(getMismatchRatio(await decodePixels(slide), await decodePixels(denseSlide), 0)).toBe(0);
 });

@@ -1,4 +1,3 @@
-import { useValue } from '@legendapp/state/react';
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
@@ -28,28 +27,29 @@ interface SceneThumbnailProps {
 /** Returns the latest rendered URI: undefined before the first, and null after a failure. */
 function useThumbnailUri(view: SceneView): string | null | undefined {
   const { images, fonts } = useSystems();
-  const libraryRevision = useValue(images.libraryRevision$);
   const [uri, setUri] = useState<string | null | undefined>(() =>
     images.thumbnails.getCachedUri(view)
   );
   const delayMs = useRef(0);
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: libraryRevision triggers a reload.
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const timer = setTimeout(async () => {
+    async function updateUri(): Promise<void> {
       const nextUri = await images.thumbnails.loadUri(view, fonts, signal).catch(() => null);
       if (!signal.aborted) {
         delayMs.current = UPDATE_DEBOUNCE_MS;
         setUri(nextUri);
       }
-    }, delayMs.current);
+    }
+    const timer = setTimeout(updateUri, delayMs.current);
+    const unsubscribe = images.libraryRevision$.onChange(updateUri);
     return () => {
       clearTimeout(timer);
+      unsubscribe();
       controller.abort();
     };
-  }, [images, fonts, view, libraryRevision]);
+  }, [images, fonts, view]);
 
   return uri;
 }

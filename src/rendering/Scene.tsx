@@ -19,7 +19,7 @@ interface SceneProps {
   liveAdjustment?: SharedValue<LiveAdjustment | null>;
 }
 
-/** Draws the whole canvas from the origin, in export pixels, for the screen and for export. */
+/** Draws the whole canvas from the origin, in export pixels, with the functions that export uses. */
 export function Scene({ document, resources, liveFrame, liveAdjustment }: SceneProps): ReactNode {
   return (
     <Group clip={getSlideRangeRect(document.format, getFullSlideRange(document))}>

@@ -6,19 +6,11 @@ import {
   type SkPaint,
   TileMode,
 } from '@shopify/react-native-skia';
+import { getPlainColor } from '@/document/background';
 import { INKS } from '@/document/inks';
-import type { Background } from '@/document/schema';
 import { applyPlacement, drawBitmaps, rasterizeImage } from '@/rendering/drawing';
 import { getBackgroundLayer, type ImageLayer } from '@/rendering/imageLayers';
 import type { Bitmap, SceneDocument } from '@/rendering/sceneTypes';
-
-/** An image lies on white, so that a slide is opaque. */
-function getBaseColor(background: Background): string {
-  if (background.type === 'color') {
-    return background.value;
-  }
-  return INKS[background.type === 'ink' ? background.value : 'white'].color;
-}
 
 function drawTiles(canvas: SkCanvas, layer: ImageLayer, bitmap: Bitmap, paint: SkPaint): void {
   const { imageRect } = layer;
@@ -62,11 +54,13 @@ export function drawBackground(
   document: Omit<SceneDocument, 'frames'>,
   bitmaps: readonly Bitmap[] | undefined
 ): void {
-  canvas.drawColor(Skia.Color(getBaseColor(document.background)));
+  // An image lies on white, so that a slide is opaque.
+  canvas.drawColor(Skia.Color(getPlainColor(document.background) ?? INKS.white.color));
   const layer = getBackgroundLayer(document);
   if (!layer || !bitmaps) {
     return;
   }
+  canvas.save();
   applyPlacement(canvas, layer.placement);
   const paint = Skia.Paint();
   if (layer.isTile) {
@@ -77,4 +71,5 @@ export function drawBackground(
     drawBitmaps(canvas, bitmaps, layer.imageRect, paint);
   }
   paint.dispose();
+  canvas.restore();
 }

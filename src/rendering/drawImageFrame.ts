@@ -67,6 +67,7 @@ export function drawImageFrame(
 ): void {
   'worklet';
   const placement = getPixelPlacement(frame);
+  canvas.save();
   applyPlacement(canvas, placement);
   if (frame.kind === 'photo') {
     drawPhoto(canvas, frame, getCenteredRect(placement), bitmaps);
@@ -75,4 +76,5 @@ export function drawImageFrame(
     drawBitmaps(canvas, bitmaps, getCenteredRect(placement), paint);
     paint.dispose();
   }
+  canvas.restore();
 }

@@ -117,7 +117,7 @@ export async function createSlideRenderer(
         bitmaps.set(job.layerId, [{ ...result, region: job.region, sampling: job.sampling }]);
       }
       const view = createSceneView(document, getSingleSlideRange(slideIndex), SLIDE_WIDTH_PX);
-      const image = await renderSceneImage(view, { bitmaps, fonts });
+      const image = renderSceneImage(view, { bitmaps, fonts });
       await releaseJobs(startedJobs.filter(({ range }) => range.endIndex <= slideIndex));
       startJobs(slideIndex);
       return image;

@@ -43,7 +43,7 @@ export function createThumbnailStore({ subscribeToBitmaps }: BitmapCache): Thumb
           }
         });
       });
-      const image = await renderSceneImage(view, { bitmaps, fonts });
+      const image = renderSceneImage(view, { bitmaps, fonts });
       return { jpegBytes: encodeJpeg(image, JPEG_QUALITY), hasPlaceholder: assetErrors.size > 0 };
     } finally {
       unsubscribe?.();

@@ -1,6 +1,7 @@
+import { Picture } from '@shopify/react-native-skia';
 import { memo, type ReactNode } from 'react';
 import { drawBackground } from '@/rendering/drawBackground';
-import { StaticPicture } from '@/rendering/nodes/StaticPicture';
+import { recordPicture } from '@/rendering/drawing';
 import type { Bitmap, SceneDocument } from '@/rendering/sceneTypes';
 
 interface BackgroundNodeProps extends Omit<SceneDocument, 'frames'> {
@@ -11,5 +12,5 @@ export const BackgroundNode = memo(function BackgroundNode({
   bitmaps,
   ...document
 }: BackgroundNodeProps): ReactNode {
-  return <StaticPicture drawContent={(canvas) => drawBackground(canvas, document, bitmaps)} />;
+  return <Picture picture={recordPicture((canvas) => drawBackground(canvas, document, bitmaps))} />;
 });

@@ -1,15 +1,13 @@
-import { Group } from '@shopify/react-native-skia';
+import { Picture } from '@shopify/react-native-skia';
 import { memo, type ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { Frame } from '@/document/schema';
-import { drawImageFrame } from '@/rendering/drawImageFrame';
-import { getTextTransform } from '@/rendering/nodes/getTextTransform';
+import { drawFrame } from '@/rendering/drawFrame';
+import { recordPicture } from '@/rendering/drawing';
 import { LiveImageNode } from '@/rendering/nodes/LiveImageNode';
 import { LiveTextNode } from '@/rendering/nodes/LiveTextNode';
-import { StaticPicture } from '@/rendering/nodes/StaticPicture';
 import type { Bitmap, LiveAdjustment } from '@/rendering/sceneTypes';
 import type { SceneFonts } from '@/rendering/text/SceneFonts';
-import { TextNode } from '@/rendering/text/TextNode';
 
 interface FrameNodeProps {
   frame: Frame;
@@ -19,27 +17,18 @@ interface FrameNodeProps {
   liveAdjustment: SharedValue<LiveAdjustment | null> | undefined;
 }
 
+/** A static frame is recorded once; each redraw of a gesture replays it as one command. */
 export const FrameNode = memo(function FrameNode({
   frame,
   fonts,
   ...imageProps
 }: FrameNodeProps): ReactNode {
   const { bitmaps, liveFrame, liveAdjustment } = imageProps;
-  if (frame.kind !== 'text') {
-    return liveFrame || liveAdjustment ? (
-      <LiveImageNode frame={frame} {...imageProps} />
-    ) : (
-      <StaticPicture drawContent={(canvas) => drawImageFrame(canvas, frame, bitmaps)} />
-    );
+  if (frame.kind === 'text' && fonts && liveFrame) {
+    return <LiveTextNode frame={frame} fonts={fonts} liveFrame={liveFrame} />;
   }
-  if (!fonts) {
-    return null;
+  if (frame.kind !== 'text' && (liveFrame || liveAdjustment)) {
+    return <LiveImageNode frame={frame} {...imageProps} />;
   }
-  return liveFrame ? (
-    <LiveTextNode frame={frame} fonts={fonts} liveFrame={liveFrame} />
-  ) : (
-    <Group transform={getTextTransform(frame)}>
-      <TextNode frame={frame} fonts={fonts} />
-    </Group>
-  );
+  return <Picture picture={recordPicture((canvas) => drawFrame(canvas, frame, bitmaps, fonts))} />;
 });

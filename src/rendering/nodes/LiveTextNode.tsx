@@ -2,7 +2,7 @@ import { Group } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import type { Frame, TextFrame } from '@/document/schema';
-import { getTextTransform } from '@/rendering/nodes/getTextTransform';
+import { getTextTransform } from '@/rendering/drawFrame';
 import type { SceneFonts } from '@/rendering/text/SceneFonts';
 import { TextNode } from '@/rendering/text/TextNode';
 
