@@ -16,7 +16,7 @@ defineScreenshotFlow('save as a free user', { isMain: true }, async (page, captu
 defineScreenshotFlow('save as a paid user', { isMain: false }, async (page, captureScreen) => {
   const { frames } = createSampleProject();
   const zoomedFrames = frames.map((frame) =>
-    frame.id === 'pier' ? { ...frame, cropScale: 2 } : frame
+    frame.id === 'pier' ? { ...frame, cropScale: 3 } : frame
   );
   await openProject(page, createSampleProject({ slideCount: 5, frames: zoomedFrames }));
   await grantPro(page);

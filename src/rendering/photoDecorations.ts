@@ -21,6 +21,7 @@ export function drawShadow(canvas: SkCanvas, frame: PhotoFrame, outline: SkRRect
   const strength = Math.sqrt(frame.shadowIntensity / 100);
   // The shadow falls down the slide, whatever the frame's rotation.
   const offset = rotateVector({ x: 0, y: SHADOW.offsetY * strength }, -frame.rotation);
+  // A mask filter has no dispose method on iOS and Android.
   const blurFilter = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW.sigma * strength, true);
   const paint = createPaint('black');
   paint.setAlphaf(SHADOW.opacity * strength);
@@ -33,7 +34,6 @@ export function drawShadow(canvas: SkCanvas, frame: PhotoFrame, outline: SkRRect
   canvas.drawRRect(outline, paint);
   canvas.restore();
   paint.dispose();
-  blurFilter.dispose();
 }
 
 /** Returns the part of `outline` that the border leaves to the photo. */

@@ -20,9 +20,8 @@ export function SaveFooter({ state, canSave, onSave }: SaveFooterProps): ReactNo
   const { photoLibrary } = useSystems().services;
   const { status, attemptedIndexes, savedIndexes, error } = state;
   const isSaving = status === 'saving';
-  const totalCount = attemptedIndexes.length;
-  const savedCount = attemptedIndexes.filter((index) => savedIndexes.includes(index)).length;
-  const currentNumber = Math.min(savedCount + 1, totalCount);
+  const totalCount = new Set([...savedIndexes, ...attemptedIndexes]).size;
+  const currentNumber = Math.min(savedIndexes.length + 1, totalCount);
   const idleLabel = savedIndexes.length > 0 ? 'Save the rest' : 'Save to library';
   const settingsAction = { label: 'Open settings', onPress: () => photoLibrary.openSettings() };
 

@@ -13,7 +13,7 @@ interface SavedStripProps {
 
 /** The saved slides, numbered in posting order. */
 export function SavedStrip({ document, savedIndexes }: SavedStripProps): ReactNode {
-  const width = useSlideWidth(document.format, document.slideCount);
+  const width = useSlideWidth(document.format, savedIndexes.length);
   return (
     <>
       <Text variant="caption" isMuted>
@@ -36,11 +36,13 @@ export function SavedStrip({ document, savedIndexes }: SavedStripProps): ReactNo
               className="rounded-thumbnail"
             />
             <View className="absolute inset-0 rounded-thumbnail border border-hairline" />
-            <View className="absolute top-1.5 right-1.5 h-6 w-6 items-center justify-center rounded-full border-[1.5px] border-white bg-accent-fill">
-              <Text variant="label" className="font-semibold text-on-accent">
-                {orderIndex + 1}
-              </Text>
-            </View>
+            {savedIndexes.length > 1 && (
+              <View className="absolute top-1.5 right-1.5 h-6 w-6 items-center justify-center rounded-full border-[1.5px] border-white bg-accent-fill">
+                <Text variant="label" className="font-semibold text-on-accent">
+                  {orderIndex + 1}
+                </Text>
+              </View>
+            )}
           </View>
         ))}
       </ScrollRow>

@@ -52,7 +52,7 @@ export function SlideSelection({
       <Text variant="caption" isMuted>
         {`${SLIDE_WIDTH_PX} × ${FORMATS[document.format].heightPx} · no watermark`}
       </Text>
-      <ScrollRow>
+      <ScrollRow contentContainerClassName="gap-3 px-4">
         {[...statuses.entries()].map(([slideIndex, status]) => (
           <SlideCheckbox
             key={slideIndex}

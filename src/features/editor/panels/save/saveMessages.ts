@@ -29,7 +29,7 @@ function describeUnreadableAsset({ code, slideIndexes }: UnreadableAssetError): 
 function describeError({ error, attemptedIndexes, savedIndexes }: SaveState): string {
   const code = getErrorCode(error);
   if (code === 'access-denied') {
-    return 'Frieze needs access to your photos to save slides.';
+    return 'Frieze needs access to your photos.';
   }
   if (error instanceof UnreadableAssetError) {
     return describeUnreadableAsset(error);
