@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Returns the height of the on-screen keyboard, or 0 while it is hidden. */
+/** Returns the distance from the window's bottom edge to the keyboard's top, or 0 with none. */
 export function useKeyboardHeight(): number {
+  const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   useEffect(() => {
     // Android emits only the "did" events.
@@ -16,5 +18,6 @@ export function useKeyboardHeight(): number {
       hideSubscription.remove();
     };
   }, []);
-  return height;
+  // Android reports the height without the navigation bar below the keyboard.
+  return height > 0 && Platform.OS === 'android' ? height + bottom : height;
 }
