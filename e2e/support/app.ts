@@ -1,6 +1,18 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Project } from '@/document/schema';
 
+export const TOOL_NAMES = [
+  'Layout',
+  'Add photo',
+  'Text',
+  'Sticker',
+  'Background',
+  'Adjust',
+  'Format',
+  'Slides',
+  'Save',
+];
+
 export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }

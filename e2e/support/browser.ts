@@ -12,7 +12,13 @@ export const PHONE_CONTEXT = {
 export function getLaunchOptions(): LaunchOptions {
   return {
     executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-    // Skia needs WebGL, which a machine without a GPU gets from the software rasterizer.
-    args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+    args: [
+      // Skia needs WebGL, which a machine without a GPU gets from the software rasterizer.
+      '--enable-unsafe-swiftshader',
+      '--disable-quic',
+      // Phones draw text unhinted and in grayscale.
+      '--font-render-hinting=none',
+      '--disable-lcd-text',
+    ],
   };
 }
