@@ -1,9 +1,8 @@
 import { type CropGeometry, getDrawnPhotoSize } from '@/document/crop';
-import { EPSILON, getFrameBounds, type Rect, rotateVector } from '@/document/geometry';
+import { EPSILON, type Rect, rotateVector } from '@/document/geometry';
 import type { Box, PhotoFrame } from '@/document/schema';
 
-export type FaceGeometry = CropGeometry &
-  Pick<PhotoFrame, 'x' | 'y' | 'rotation' | 'mirrored' | 'faceBoxes'>;
+export type PhotoGeometry = CropGeometry & Pick<PhotoFrame, 'x' | 'y' | 'rotation' | 'mirrored'>;
 
 /** Tolerance for the detector's error on each side of a face, as a share of its size. */
 const FACE_TOLERANCE = 0.12;
@@ -33,23 +32,23 @@ export function uniteBoxes(boxes: Box[]): Box | null {
   });
 }
 
-/** Returns the axis-aligned bounds, on the canvas, of a box of the frame's photo. */
-export function convertBoxToCanvas(frame: FaceGeometry, box: Box): Rect {
+/** Returns the axis-aligned bounds, on the canvas, of each box of the frame's photo. */
+export function convertBoxesToCanvas(frame: PhotoGeometry, boxes: Box[]): Rect[] {
   'worklet';
   const photoSize = getDrawnPhotoSize(frame);
-  const offset = rotateVector(
-    {
-      x: (box.x + box.w / 2 - frame.cropX) * photoSize.width * (frame.mirrored ? -1 : 1),
-      y: (box.y + box.h / 2 - frame.cropY) * photoSize.height,
-    },
-    frame.rotation
-  );
-  return getFrameBounds({
-    x: frame.x + offset.x,
-    y: frame.y + offset.y,
-    width: box.w * photoSize.width,
-    height: box.h * photoSize.height,
-    rotation: frame.rotation,
+  const { x: cosine, y: sine } = rotateVector({ x: 1, y: 0 }, frame.rotation);
+  const directionX = frame.mirrored ? -1 : 1;
+  return boxes.map(({ x, y, w, h }) => {
+    const offsetX = (x + w / 2 - frame.cropX) * photoSize.width * directionX;
+    const offsetY = (y + h / 2 - frame.cropY) * photoSize.height;
+    const width = Math.abs(w * photoSize.width * cosine) + Math.abs(h * photoSize.height * sine);
+    const height = Math.abs(w * photoSize.width * sine) + Math.abs(h * photoSize.height * cosine);
+    return {
+      x: frame.x + offsetX * cosine - offsetY * sine - width / 2,
+      y: frame.y + offsetX * sine + offsetY * cosine - height / 2,
+      width,
+      height,
+    };
   });
 }
 

@@ -1,18 +1,19 @@
 import { getBorderInsets } from '@/document/border';
 import { clampCrop, getDrawnPhotoSize } from '@/document/crop';
-import {
-  convertBoxToCanvas,
-  countDividers,
-  type FaceGeometry,
-  padFaceBox,
-  uniteBoxes,
-} from '@/document/faces';
+import { convertBoxesToCanvas, type PhotoGeometry, padFaceBox, uniteBoxes } from '@/document/faces';
 import { SLIDE_WIDTH_PT } from '@/document/formats';
 import { clampValue, convertToRadians, EPSILON, type Point, type Rect } from '@/document/geometry';
 import type { Box, PhotoFrame } from '@/document/schema';
 
 type EdgeStyle = Pick<PhotoFrame, 'borderWidth' | 'borderStyle' | 'cornerRadius'>;
-export type SubjectGeometry = FaceGeometry & EdgeStyle & Pick<PhotoFrame, 'subjectBox'>;
+export type SubjectGeometry = PhotoGeometry & EdgeStyle & Pick<PhotoFrame, 'subjectBox'>;
+
+/** What the crop needs to know about a photo's faces, whatever the frame. */
+export interface FaceRegions {
+  paddedFaces: Box[];
+  /** The union of the faces, then that of the padded faces. Empty when there is no face. */
+  unions: Box[];
+}
 
 /** An interval on one axis of the photo, normalized to 0..1. */
 interface Interval {
@@ -55,80 +56,95 @@ function findCenterInterval(length: number, clearance: number, regions: Interval
 /** Returns the sum, over `rects` moved by `shift`, of the share that a divider cuts off. */
 function measureDividerCuts(rects: Rect[], shift: number): number {
   'worklet';
-  let total = 0;
-  for (const { x, width } of rects) {
-    if (countDividers(x + shift, x + shift + width) > 0) {
-      const center = x + shift + width / 2;
-      total += 0.5 - Math.abs(center - Math.round(center)) / width;
-    }
-  }
-  return total;
+  return rects.reduce((total, { x, width }) => {
+    const center = x + shift + width / 2;
+    const distance = Math.abs(center - Math.round(center));
+    return distance < width / 2 ? total + 0.5 - distance / width : total;
+  }, 0);
 }
 
-/** Returns the `cropX` within `interval` that cuts the faces least, nearest to the current one. */
-function avoidDividers(frame: FaceGeometry, faces: Box[], interval: Interval): number {
+/** Returns the `cropX` within `interval` that cuts the faces least, nearest to `preferredX`. */
+function avoidDividers(
+  frame: PhotoGeometry,
+  faces: Box[],
+  preferredX: number,
+  { start, end }: Interval
+): number {
   'worklet';
   const direction = Math.cos(convertToRadians(frame.rotation)) * (frame.mirrored ? 1 : -1);
   const shiftPerCropUnit = getDrawnPhotoSize(frame).width * direction;
-  if (Math.abs(shiftPerCropUnit) * (interval.end - interval.start) < EPSILON) {
-    return frame.cropX;
+  if (Math.abs(shiftPerCropUnit) * (end - start) < EPSILON) {
+    return preferredX;
   }
-  const rects = faces.map((face) => convertBoxToCanvas(frame, face));
-  let best = { cropX: frame.cropX, cuts: measureDividerCuts(rects, 0) };
-  if (best.cuts === 0) {
-    return frame.cropX;
+  const rects = convertBoxesToCanvas(frame, faces);
+  const measureCuts = (cropX: number): number =>
+    measureDividerCuts(rects, (cropX - frame.cropX) * shiftPerCropUnit);
+  let best = { cropX: preferredX, cuts: measureCuts(preferredX) };
+  if (best.cuts < EPSILON) {
+    return preferredX;
   }
-  // The cuts have their minimum where an edge of a face meets a divider, or at an end of `interval`.
-  const candidates = rects
-    .flatMap(({ x, width }) => [x, x + width].map((edge) => Math.round(x + width / 2) - edge))
-    .map((shift) =>
-      clampValue(frame.cropX + shift / shiftPerCropUnit, interval.start, interval.end)
-    )
-    .sort((first, second) => Math.abs(first - frame.cropX) - Math.abs(second - frame.cropX));
-  for (const cropX of new Set(candidates)) {
-    const cuts = measureDividerCuts(rects, (cropX - frame.cropX) * shiftPerCropUnit);
-    if (cuts < best.cuts - EPSILON) {
+  // The cuts are least where an edge of a face meets a divider, or at an end of the interval.
+  const candidates = new Set<number>();
+  for (const { x, width } of rects) {
+    const shift = Math.round(x + width / 2) - x;
+    candidates.add(clampValue(frame.cropX + shift / shiftPerCropUnit, start, end));
+    candidates.add(clampValue(frame.cropX + (shift - width) / shiftPerCropUnit, start, end));
+  }
+  for (const cropX of candidates) {
+    const cuts = measureCuts(cropX);
+    const isNearer = Math.abs(cropX - preferredX) < Math.abs(best.cropX - preferredX);
+    if (cuts < best.cuts + (isNearer ? EPSILON : -EPSILON)) {
       best = { cropX, cuts };
     }
   }
   return best.cropX;
 }
 
-/**
- * Replaces the crop with the automatic one. In order of priority, it covers the frame, holds the
- * faces, keeps them off the dividers and holds the subject. With no subject it is centered.
- */
-export function cropToSubject<T extends SubjectGeometry>(frame: T): T {
+export function getFaceRegions(faceBoxes: Box[]): FaceRegions {
   'worklet';
-  const cropped = { ...frame, cropScale: 1, isCropManual: false };
-  const photoSize = getDrawnPhotoSize(cropped);
+  const paddedFaces = faceBoxes.map(padFaceBox);
+  const unions = [uniteBoxes(faceBoxes), uniteBoxes(paddedFaces)].filter((box) => box !== null);
+  return { paddedFaces, unions };
+}
+
+/**
+ * Returns the automatic crop's center, for a `cropScale` of 1. In order of priority, the crop covers
+ * the frame, holds the faces, keeps them off the dividers and holds the subject.
+ */
+export function findCropCenter(
+  frame: SubjectGeometry,
+  { paddedFaces, unions }: FaceRegions
+): Point {
+  'worklet';
+  const photoSize = getDrawnPhotoSize(frame);
   const clearance = getEdgeClearance(frame);
-  const paddedFaces = frame.faceBoxes.map(padFaceBox);
-  const regions = [uniteBoxes(frame.faceBoxes), uniteBoxes(paddedFaces)].filter(
-    (region) => region !== null
-  );
-  const visibleHeight = frame.height / photoSize.height;
   const xInterval = findCenterInterval(
     frame.width / photoSize.width,
     clearance.x / photoSize.width,
-    regions.map(({ x, w }) => ({ start: x, end: x + w }))
+    unions.map(({ x, w }) => ({ start: x, end: x + w }))
   );
   const yInterval = findCenterInterval(
-    visibleHeight,
+    frame.height / photoSize.height,
     clearance.y / photoSize.height,
-    regions.map(({ y, h }) => ({ start: y, end: y + h }))
+    unions.map(({ y, h }) => ({ start: y, end: y + h }))
   );
-
   const hasFaces = paddedFaces.length > 0;
-  const subject = frame.subjectBox ?? uniteBoxes(paddedFaces) ?? WHOLE_PHOTO;
-  const freeHeight = Math.max(visibleHeight - (2 * clearance.y) / photoSize.height - subject.h, 0);
+  const subject = frame.subjectBox ?? unions[0] ?? WHOLE_PHOTO;
+  const freeHeight = Math.max((frame.height - 2 * clearance.y) / photoSize.height - subject.h, 0);
   const offsetY = hasFaces ? freeHeight * (0.5 - HEADROOM_SHARE) : 0;
-  cropped.cropX = clampValue(subject.x + subject.w / 2, xInterval.start, xInterval.end);
-  cropped.cropY = clampValue(subject.y + subject.h / 2 + offsetY, yInterval.start, yInterval.end);
-  if (hasFaces) {
-    cropped.cropX = avoidDividers(cropped, paddedFaces, xInterval);
-  }
-  return cropped;
+  const x = clampValue(subject.x + subject.w / 2, xInterval.start, xInterval.end);
+  return {
+    x: hasFaces ? avoidDividers(frame, paddedFaces, x, xInterval) : x,
+    y: clampValue(subject.y + subject.h / 2 + offsetY, yInterval.start, yInterval.end),
+  };
+}
+
+/** Replaces the crop with the automatic one: on the subject, or centered without one. */
+export function cropToSubject(frame: PhotoFrame): PhotoFrame {
+  'worklet';
+  const unscaled = { ...frame, cropScale: 1, isCropManual: false };
+  const center = findCropCenter(unscaled, getFaceRegions(frame.faceBoxes));
+  return { ...unscaled, cropX: center.x, cropY: center.y };
 }
 
 /** Updates the crop after a change of shape: a manual crop keeps its focal point. */

@@ -1,11 +1,11 @@
+import { getCanvasSize } from '@/document/canvas';
 import { getVisibleBox } from '@/document/crop';
-import { convertBoxToCanvas, countDividers } from '@/document/faces';
+import { convertBoxesToCanvas, countDividers } from '@/document/faces';
 import { getSlideHeight } from '@/document/formats';
 import { EPSILON, getFrameBounds, intersectRects } from '@/document/geometry';
 import { MAX_SLIDE_COUNT } from '@/document/limits';
 import { getPhotoFrames } from '@/document/photoFrame';
 import type { Project } from '@/document/schema';
-import { getCanvasSize } from '@/document/canvas';
 import { strip } from '@/layout/templates/strip';
 
 /** A strip that shows a smaller share of the photo's width cuts much of it. */
@@ -27,7 +27,9 @@ export function findWholePanoramaSlideCount(project: Project): number | null {
   const fullWidth = (frame.sourceWidth / frame.sourceHeight) * getSlideHeight(project.format);
   const slideCount = Math.ceil(fullWidth - EPSILON);
   const isCut = !frame.isCropManual && getVisibleBox(frame).w < MIN_VISIBLE_WIDTH;
-  return isCut && slideCount > project.slideCount && slideCount <= MAX_SLIDE_COUNT ? slideCount : null;
+  return isCut && slideCount > project.slideCount && slideCount <= MAX_SLIDE_COUNT
+    ? slideCount
+    : null;
 }
 
 /** Returns the faces whose visible part lies on more than one slide. */
@@ -35,8 +37,8 @@ export function findDividedFaces(project: Project): DividedFace[] {
   const canvasRect = { x: 0, y: 0, ...getCanvasSize(project) };
   return getPhotoFrames(project).flatMap((frame) => {
     const visibleRect = intersectRects(getFrameBounds(frame), canvasRect);
-    return frame.faceBoxes
-      .map((face) => visibleRect && intersectRects(convertBoxToCanvas(frame, face), visibleRect))
+    return convertBoxesToCanvas(frame, frame.faceBoxes)
+      .map((rect) => visibleRect && intersectRects(rect, visibleRect))
       .filter((rect) => rect !== null)
       .filter(({ x, width }) => countDividers(x, x + width) > 0)
       .map(({ x }) => ({ frameId: frame.id, slideIndex: Math.floor(x + EPSILON) }));

@@ -1,11 +1,10 @@
 import { getSlideHeight, SLIDE_WIDTH_PT, SLIDE_WIDTH_PX } from '@/document/formats';
 import { clampValue, EPSILON, type Rect } from '@/document/geometry';
-import { MIN_FRAME_SIZE } from '@/document/limits';
 import type { LayoutCell, PhotoFrame, Project } from '@/document/schema';
 import { refitCrop } from '@/document/subjectCrop';
 import { shrinkToHoldBox } from '@/layout/faceFit';
 import { getFaceBounds } from '@/layout/layoutPhoto';
-import { convertToGeometry, insetRect, resizeRect } from '@/layout/rects';
+import { convertToGeometry, insetRect } from '@/layout/rects';
 import type { Cell, Template } from '@/layout/Template';
 
 // A frame stores its cell with the spacing and margin removed, so that either can change with no
@@ -76,10 +75,7 @@ function getCellRect(cell: LayoutCell, settings: CellSettings): Rect {
     width: convertX(cell.right) - convertX(cell.left),
     height: (cell.bottom - cell.top) * areaHeight,
   };
-  return resizeRect(gaplessRect, {
-    width: Math.max(gaplessRect.width - 2 * insets.cell, MIN_FRAME_SIZE),
-    height: Math.max(gaplessRect.height - 2 * insets.cell, MIN_FRAME_SIZE),
-  });
+  return insetRect(gaplessRect, insets.cell);
 }
 
 /** Two antialiased edges that meet inside a pixel leave a line, so edges go on whole pixels. */

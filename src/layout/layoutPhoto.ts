@@ -1,6 +1,7 @@
 import { padFaceBox, uniteBoxes } from '@/document/faces';
 import { clampValue } from '@/document/geometry';
 import type { Box, PhotoFrame } from '@/document/schema';
+import { type FaceRegions, getFaceRegions } from '@/document/subjectCrop';
 
 const MIN_ASPECT = 0.4;
 const MAX_ASPECT = 8;
@@ -16,6 +17,7 @@ export interface LayoutPhoto {
   maxAspect: number;
   /** The union of the padded faces, which no crop may cut. */
   faceBounds: Box | null;
+  faceRegions: FaceRegions;
 }
 
 export function getFaceBounds(frame: PhotoFrame): Box | null {
@@ -38,5 +40,6 @@ export function createLayoutPhoto(frame: PhotoFrame, index: number): LayoutPhoto
     minAspect: headBounds ? aspect * headBounds.w : 0,
     maxAspect: headBounds ? aspect / headBounds.h : Number.POSITIVE_INFINITY,
     faceBounds: getFaceBounds(frame),
+    faceRegions: getFaceRegions(frame.faceBoxes),
   };
 }

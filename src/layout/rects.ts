@@ -5,19 +5,24 @@ import {
   type Rect,
   type Size,
 } from '@/document/geometry';
+import { MIN_FRAME_SIZE } from '@/document/limits';
 import type { Cell } from '@/layout/Template';
 
 /** The most width that `fitAspect` leaves unused in an area that spans slides. */
 const MAX_UNUSED_WIDTH = 0.2;
 
-export function insetRect({ x, y, width, height }: Rect, inset: number): Rect {
-  return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
-}
-
 /** Keeps the center. */
 export function resizeRect(rect: Rect, { width, height }: Size): Rect {
   const x = rect.x + (rect.width - width) / 2;
   return { x, y: rect.y + (rect.height - height) / 2, width, height };
+}
+
+/** No side becomes shorter than `MIN_FRAME_SIZE`. A negative `inset` enlarges the rectangle. */
+export function insetRect(rect: Rect, inset: number): Rect {
+  return resizeRect(rect, {
+    width: Math.max(rect.width - 2 * inset, MIN_FRAME_SIZE),
+    height: Math.max(rect.height - 2 * inset, MIN_FRAME_SIZE),
+  });
 }
 
 /** Returns the largest centered part of `area` whose aspect is within `maxStretch` of `aspect`. */

@@ -1,4 +1,5 @@
 import type { Rect } from '@/document/geometry';
+import { MIN_FRAME_SIZE } from '@/document/limits';
 import type { Cell, LayoutContext } from '@/layout/Template';
 
 /** One way to arrange a run of consecutive photos over the full height of the canvas. */
@@ -22,6 +23,6 @@ export function getContentArea(
   padding: number
 ): Rect {
   const x = left + (left === 0 ? margin : padding);
-  const width = right - (right === slideCount ? margin : padding) - x;
+  const width = Math.max(right - (right === slideCount ? margin : padding) - x, MIN_FRAME_SIZE);
   return { x, y: margin, width, height: slideHeight - 2 * margin };
 }

@@ -1,8 +1,7 @@
-import { convertBoxToCanvas, countDividers, padFaceBox } from '@/document/faces';
+import { countDividers } from '@/document/faces';
 import { EPSILON, intersectRects, type Rect } from '@/document/geometry';
-import { cropToSubject } from '@/document/subjectCrop';
 import { shrinkToHoldBox } from '@/layout/faceFit';
-import { convertToGeometry, getCellBounds } from '@/layout/rects';
+import type { MeasuredCell } from '@/layout/search/measureCell';
 import { getOverhangs, MIN_OVERHANG, SLIVER_WIDTH } from '@/layout/search/slivers';
 import type { Cell } from '@/layout/Template';
 
@@ -40,15 +39,6 @@ function isDivided({ x, width }: Rect): boolean {
   return countDividers(x, x + width) > 0;
 }
 
-/** Returns the positions on the canvas of the cell's padded faces and subject, once cropped. */
-function locateSubject({ photo, rect, rotation }: Cell): { faces: Rect[]; subject: Rect | null } {
-  const frame = cropToSubject({ ...photo.frame, ...convertToGeometry(rect, rotation) });
-  return {
-    faces: frame.faceBoxes.map((face) => convertBoxToCanvas(frame, padFaceBox(face))),
-    subject: frame.subjectBox && convertBoxToCanvas(frame, frame.subjectBox),
-  };
-}
-
 /** Returns the cost of showing one photo at `stretch` times its natural aspect. */
 export function getStretchCost(stretch: number): number {
   return WEIGHTS.stretch * Math.log(stretch) ** 2;
@@ -60,22 +50,34 @@ function getCropCost({ photo, rect }: Cell): number {
   const { subjectBox } = photo.frame;
   const subjectLength = (stretch < 1 ? subjectBox?.w : subjectBox?.h) ?? 0;
   const subjectLoss = subjectLength > keptShare ? 1 - keptShare / subjectLength : 0;
-  const areaLoss =
-    1 - getArea(shrinkToHoldBox(rect, photo.frame, photo.faceBounds)) / getArea(rect);
   return (
     WEIGHTS.heavyCrop * Math.max(MIN_KEPT_SHARE - keptShare, 0) +
-    (photo.faceBounds ? WEIGHTS.croppedHair : WEIGHTS.croppedSubject) * subjectLoss +
-    (areaLoss > EPSILON ? WEIGHTS.reshape + WEIGHTS.reshapedArea * areaLoss : 0)
+    (photo.faceBounds ? WEIGHTS.croppedHair : WEIGHTS.croppedSubject) * subjectLoss
   );
 }
 
-function getDividerCost(cell: Cell, bounds: Rect): number {
+function getReshapeCost({ photo, rect }: Cell): number {
+  if (!photo.faceBounds) {
+    return 0;
+  }
+  const areaLoss =
+    1 - getArea(shrinkToHoldBox(rect, photo.frame, photo.faceBounds)) / getArea(rect);
+  return areaLoss > EPSILON ? WEIGHTS.reshape + WEIGHTS.reshapedArea * areaLoss : 0;
+}
+
+function getSizeCost({ rect }: Cell): number {
+  const shortSide = Math.min(rect.width, rect.height);
+  return shortSide < MIN_CELL_SIDE
+    ? WEIGHTS.smallCell * Math.log(shortSide / MIN_CELL_SIDE) ** 2
+    : 0;
+}
+
+function getDividerCost({ bounds, faces, subject }: MeasuredCell): number {
   if (!isDivided(bounds)) {
     return 0;
   }
   const { left, right } = getOverhangs(bounds);
   const overhang = Math.min(left, right);
-  const { faces, subject } = locateSubject(cell);
   const isSubjectDivided =
     subject !== null && subject.width < MAX_COMPACT_SUBJECT_WIDTH && isDivided(subject);
   return (
@@ -86,33 +88,24 @@ function getDividerCost(cell: Cell, bounds: Rect): number {
   );
 }
 
-function getOcclusionCost(lowerCell: Cell, upperBounds: Rect): number {
-  if (!intersectRects(lowerCell.rect, upperBounds)) {
+function getOcclusionCost({ bounds, faces, subject }: MeasuredCell, upperBounds: Rect): number {
+  const coveredRect = subject && intersectRects(bounds, upperBounds);
+  if (!coveredRect) {
     return 0;
   }
-  const { faces, subject } = locateSubject(lowerCell);
-  const coveredArea = subject ? getArea(intersectRects(subject, upperBounds)) : 0;
   return (
-    WEIGHTS.coveredFace * faces.filter((face) => intersectRects(face, upperBounds)).length +
-    (coveredArea > 0 ? (WEIGHTS.coveredSubject * coveredArea) / getArea(subject) : 0)
+    WEIGHTS.coveredFace * faces.filter((face) => intersectRects(face, coveredRect)).length +
+    (WEIGHTS.coveredSubject * getArea(intersectRects(subject, coveredRect))) / getArea(subject)
   );
 }
 
-/** Returns the cost, never negative, of drawing `cells` in order over `lowerCells`. */
-export function getCellsCost(cells: Cell[], lowerCells: Cell[] = []): number {
-  const drawnCells = [...lowerCells];
-  let cost = 0;
-  for (const cell of cells) {
-    const bounds = getCellBounds(cell);
-    const shortSide = Math.min(cell.rect.width, cell.rect.height);
-    cost += WEIGHTS.smallCell * Math.max(Math.log(MIN_CELL_SIDE / shortSide), 0) ** 2;
-    cost += getCropCost(cell) + getDividerCost(cell, bounds);
-    for (const lowerCell of drawnCells) {
-      cost += getOcclusionCost(lowerCell, bounds);
-    }
-    drawnCells.push(cell);
-  }
-  return cost;
+/** Returns the cost, never negative, of drawing `measured` over `lowerCells`. */
+export function getCellCost(measured: MeasuredCell, lowerCells: MeasuredCell[]): number {
+  const { cell, bounds } = measured;
+  return lowerCells.reduce(
+    (cost, lowerCell) => cost + getOcclusionCost(lowerCell, bounds),
+    getCropCost(cell) + getReshapeCost(cell) + getSizeCost(cell) + getDividerCost(measured)
+  );
 }
 
 /** Returns a cost that grows as the first photo fills less of slide 1. */

@@ -7,8 +7,7 @@ import { createRange } from '@/utils/createRange';
 export type ListEdges = (context: LayoutContext, placedCount: number) => number[];
 
 /** The number of grid positions that one search considers, over all photos. */
-const TOTAL_EDGE_COUNT = 216;
-const MAX_EDGES_PER_PHOTO = 54;
+const TOTAL_EDGE_COUNT = 156;
 
 function listGridPositions(center: number, radius: number, stepsPerSlide: number): number[] {
   const firstStep = Math.ceil((center - radius) * stepsPerSlide);
@@ -28,7 +27,7 @@ export const listSlideEdges: ListEdges = ({ photos, slideCount }, placedCount) =
 export const listFlowEdges: ListEdges = ({ photos, slideCount }, placedCount) => {
   const meanWidth = slideCount / photos.length;
   const radius = clampValue(2.5 * meanWidth, 0.6, 1.3);
-  const edgeCount = Math.min(TOTAL_EDGE_COUNT / photos.length, MAX_EDGES_PER_PHOTO);
+  const edgeCount = TOTAL_EDGE_COUNT / photos.length;
   const stepsPerSlide = Math.round(edgeCount / (2 * radius));
   const gridEdges = listGridPositions(placedCount * meanWidth, radius, stepsPerSlide)
     .filter((x) => x > 0 && x < slideCount)
