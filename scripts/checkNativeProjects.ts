@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { cpSync, existsSync, readdirSync, readFileSync, statSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
-import { createTemporaryDirectory, PLATFORMS, runPrebuild } from './commands';
+import { createTemporaryDirectory, PLATFORMS, type Platform, runPrebuild } from './commands';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'plugins', 'src'];
 
@@ -21,6 +21,14 @@ function readComparableContent(filePath: string): string | null {
   return filePath.endsWith('.pbxproj') ? normalizeXcodeProject(content) : content;
 }
 
+/** Omits Xcode's workspace state, which ios/.gitignore keeps out of the repository. */
+function listGeneratedFiles(projectDirectory: string, platform: Platform): string[] {
+  return readdirSync(path.join(projectDirectory, platform), { recursive: true, encoding: 'utf8' })
+    .map((entry) => path.join(platform, entry))
+    .filter((entry) => statSync(path.join(projectDirectory, entry)).isFile())
+    .filter((filePath) => !filePath.includes('project.xcworkspace'));
+}
+
 const projectCopy = createTemporaryDirectory();
 for (const input of PREBUILD_INPUTS) {
   cpSync(input, path.join(projectCopy, input), { recursive: true });
@@ -28,11 +36,7 @@ for (const input of PREBUILD_INPUTS) {
 symlinkSync(path.resolve('node_modules'), path.join(projectCopy, 'node_modules'), 'junction');
 runPrebuild(projectCopy);
 
-const generatedPaths = PLATFORMS.flatMap((platform) =>
-  readdirSync(path.join(projectCopy, platform), { recursive: true, encoding: 'utf8' }).map(
-    (entry) => path.join(platform, entry)
-  )
-).filter((entry) => statSync(path.join(projectCopy, entry)).isFile());
+const generatedPaths = PLATFORMS.flatMap((platform) => listGeneratedFiles(projectCopy, platform));
 const stalePaths = generatedPaths.filter(
   (filePath) =>
     readComparableContent(filePath) !== readComparableContent(path.join(projectCopy, filePath))
