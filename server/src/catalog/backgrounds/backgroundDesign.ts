@@ -5,13 +5,15 @@ import { createImageId } from '../createImageId';
 export const THUMBNAIL_SIZE: Size = { width: 336, height: 224 };
 
 /** Keywords and themes are model-labelled. */
-export type BackgroundDescription = Pick<CatalogEntry, 'title' | 'keywords' | 'themes'>;
+export interface BackgroundDescription extends Pick<CatalogEntry, 'title' | 'keywords' | 'themes'> {
+  weight?: number;
+}
 
 type BackgroundArtwork = Omit<CatalogImage, 'id' | 'title'>;
 
 export function createBackgroundEntry(
   collection: string,
-  { title, keywords, themes }: BackgroundDescription,
+  { title, keywords, themes, weight = 1 }: BackgroundDescription,
   artwork: BackgroundArtwork
 ): CatalogEntry {
   const image = { ...artwork, id: createImageId('background', title), title };
@@ -20,7 +22,7 @@ export function createBackgroundEntry(
     title,
     keywords: `${collection} ${keywords}`,
     themes,
-    weight: 1,
+    weight,
     variants: [image],
   };
 }

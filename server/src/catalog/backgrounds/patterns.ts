@@ -6,6 +6,8 @@ import { createBackgroundEntry, createSvgArtwork } from './backgroundDesign';
 /** Half a slide's width. Each period divides it, so that the tile repeats without a seam. */
 const TILE_SIZE = 540;
 const TILE_PATH = `M0 0H${TILE_SIZE}V${TILE_SIZE}H0Z`;
+/** A pattern competes with the photos on it, so calmer backgrounds rank first. */
+const PATTERN_WEIGHT = 0.91;
 const THUMBNAIL_AREA = { x: 0, y: 0, width: 504, height: 336 };
 
 type Colorway = [name: string, base: string, ink: string, keywords: string, themes?: string];
@@ -166,7 +168,12 @@ function createPatternEntry(family: PatternFamily, colorway: Colorway): CatalogE
   );
   return createBackgroundEntry(
     `${name} pattern`,
-    { title: `${colorName} ${name}`, keywords: `${family.keywords} ${keywords}`, themes },
+    {
+      title: `${colorName} ${name}`,
+      keywords: `${family.keywords} ${keywords}`,
+      themes,
+      weight: PATTERN_WEIGHT,
+    },
     { ...artwork, format: 'png', isTile: true }
   );
 }

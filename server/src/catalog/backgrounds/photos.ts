@@ -6,10 +6,10 @@ import type { CatalogEntry } from '../catalogTypes';
 import { createBackgroundEntry, THUMBNAIL_SIZE } from './backgroundDesign';
 
 const TINTED_TEXTURE = { file: 'textures/mamurk-a-1.png', width: 960, height: 768 };
-const PAPER_TINTS: { title: string; tint: ColorName; themes?: string }[] = [
-  { title: 'Cream paper', tint: 'cream', themes: 'featured paper' },
-  { title: 'Kraft paper', tint: 'kraft', themes: 'featured paper' },
-  { title: 'Pink paper', tint: 'blush', themes: 'featured paper' },
+const PAPER_TINTS: { title: string; tint: ColorName; themes?: string; weight?: number }[] = [
+  { title: 'Cream paper', tint: 'cream', themes: 'featured paper', weight: 1.25 },
+  { title: 'Kraft paper', tint: 'kraft', themes: 'featured paper', weight: 1.25 },
+  { title: 'Pink paper', tint: 'blush', themes: 'featured paper', weight: 1.25 },
   { title: 'Blue paper', tint: 'sky' },
   { title: 'Terracotta paper', tint: 'terracotta' },
   { title: 'Yellow paper', tint: 'butter' },
@@ -18,7 +18,7 @@ const PAPER_TINTS: { title: string; tint: ColorName; themes?: string }[] = [
   { title: 'Navy paper', tint: 'navy' },
   { title: 'Brown paper', tint: 'brown' },
   { title: 'Red paper', tint: 'red' },
-  { title: 'Black paper', tint: 'black', themes: 'featured' },
+  { title: 'Black paper', tint: 'black', themes: 'featured paper' },
 ];
 
 function openAsset(file: string): Sharp {

@@ -73,7 +73,7 @@ export function ImageSearch({ kind, onDownloaded }: ImageSearchProps): ReactNode
                 iconSize={18}
                 label="Clear search"
                 color="content-muted"
-                className="-mr-3"
+                className="-my-px -mr-3"
                 onPress={() => submitText('')}
               />
             )}

@@ -129,7 +129,7 @@ export function SearchResults({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingHorizontal: LIST_PADDING }}
+      contentContainerStyle={{ paddingLeft: LIST_PADDING, paddingRight: LIST_PADDING }}
     />
   );
 }
