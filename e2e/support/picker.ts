@@ -1,5 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
+import type { NamedFile } from '@test/fakes/BlobStore';
 import { getButton } from './app';
+import { waitForViewToRest } from './canvas';
+import { getElementPoint, startTouch, type TouchGesture } from './touch';
+
+/** Puts `files` first in the library, in that order. */
+export async function addLibraryPhotos(page: Page, files: NamedFile[]): Promise<void> {
+  for (const { fileName, bytes } of [...files].reverse()) {
+    const file = { fileName, base64: Buffer.from(bytes).toString('base64') };
+    await page.evaluate((encodedFile) => devControls.addLibraryPhotos([encodedFile]), file);
+  }
+}
 
 export function getLibraryPhoto(page: Page, photoIndex: number): Locator {
   return page.getByTestId(`library-photo-${photoIndex}`);
@@ -43,4 +54,31 @@ export async function buildFromLibrary(
     await replaceButton.click();
     await getButton(page, 'Undo').waitFor();
   }
+}
+
+/** Holds a cell of the Add photo panel until its drag starts. */
+export async function startPhotoDrag(page: Page, cell: Locator): Promise<TouchGesture> {
+  await cell.click({ trial: true });
+  await waitForViewToRest(page);
+  const gesture = await startTouch(page, [await getElementPoint(cell)]);
+  await page.getByTestId('drag-preview').waitFor();
+  return gesture;
+}
+
+/** Makes the library list `photoCount` photos, by repeating the ones that it holds. */
+export function expandLibrary(page: Page, photoCount: number): Promise<void> {
+  return page.evaluate(async (count) => {
+    const { photoLibrary } = devControls.services;
+    const { getPhotos, getUri } = photoLibrary;
+    const { photos } = await getPhotos({ albumId: null, cursor: null, limit: count });
+    const copies = Array.from({ length: count }, (_, index) => ({
+      assetRef: `${photos[index % photos.length].assetRef}?${index}`,
+    }));
+    photoLibrary.getUri = (assetRef) => getUri(assetRef.split('?')[0]);
+    photoLibrary.getPhotos = async ({ cursor, limit }) => {
+      const endIndex = Number(cursor) + limit;
+      const nextCursor = endIndex < count ? String(endIndex) : null;
+      return { photos: copies.slice(Number(cursor), endIndex), nextCursor };
+    };
+  }, photoCount);
 }
