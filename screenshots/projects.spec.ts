@@ -7,6 +7,7 @@ import { buildProject } from '@/layout/buildProject';
 import {
   getButton,
   grantPro,
+  openProject,
   readStoredProjects,
   seedProjects,
   seedStorage,
@@ -71,6 +72,26 @@ defineScreenshotFlow('projects states', { isMain: false }, async (page, captureS
   await openFromSettings(page, 'Projects');
   await page.getByRole('status').waitFor({ state: 'detached' });
   await captureScreen('projects-unreadable');
+});
+
+defineScreenshotFlow('storage failures', { isMain: false }, async (page, captureScreen) => {
+  await openProject(page, createSampleProject());
+  await page.evaluate(() => {
+    devControls.services.keyValueStorage.setItem = () => Promise.reject(new Error('disk full'));
+  });
+  await page.getByTestId('project-title').click();
+  await page.getByRole('menuitem', { name: 'Rename' }).click();
+  await page.getByRole('textbox').fill('Lisbon');
+  await getButton(page, 'Rename').click();
+  await getButton(page, 'Back').click();
+  await captureScreen('editor-leave-unsaved');
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error('storage failed to open');
+    };
+  });
+  await openFromSettings(page, 'Projects');
+  await captureScreen('projects-load-failed');
 });
 
 defineScreenshotFlow('shelf', { isMain: true }, async (page, captureScreen) => {

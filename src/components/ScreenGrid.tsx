@@ -12,6 +12,8 @@ interface ScreenGridProps<T> {
   header: ReactElement;
   /** Cells get the width nearest to this that fills a row. */
   preferredCellWidth: number;
+  /** Cell height over width. An estimate that is too low mounts more cells than are visible. */
+  estimatedHeightRatio: number;
   gap: number;
   /** Cells are recycled, so they hold no state of their own. */
   renderCell(item: T, index: number, cellWidth: number): ReactNode;
@@ -22,6 +24,7 @@ export function ScreenGrid<T extends { id: string }>({
   items,
   header,
   preferredCellWidth,
+  estimatedHeightRatio,
   gap,
   renderCell,
 }: ScreenGridProps<T>): ReactNode {
@@ -40,7 +43,7 @@ export function ScreenGrid<T extends { id: string }>({
       keyExtractor={(item) => item.id}
       numColumns={columnCount}
       recycleItems
-      estimatedItemSize={columnWidth}
+      estimatedItemSize={columnWidth * estimatedHeightRatio}
       estimatedListSize={{ width: listWidth, height }}
       maintainVisibleContentPosition={false}
       style={{ flex: 1 }}

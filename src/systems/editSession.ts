@@ -1,6 +1,6 @@
 import type { Systems } from '@/systems/createSystems';
 import type { Editor } from '@/systems/editor';
-import { getContentPaths } from '@/systems/files';
+import { excludePaths, getContentPaths } from '@/systems/files';
 import { runBestEffort } from '@/utils/runBestEffort';
 
 export interface EditSession {
@@ -19,33 +19,46 @@ export function startEditSession(
   const initialPaths = getContentPaths(editor.project$.peek());
   const sessionPaths = new Set(initialPaths);
   const stopRetaining = files.retainFiles(sessionPaths);
+  let currentPaths = initialPaths;
+
+  /** A shelf photo that is placed and taken out again in one session counts as unused. */
+  async function returnShelfPhotos(removedPaths: string[]): Promise<void> {
+    const paths = excludePaths(removedPaths, initialPaths);
+    if (paths.length > 0) {
+      await shelf.returnPaths(paths);
+    }
+  }
+
   const stopTracking = editor.project$.onChange(({ value: project }) => {
-    for (const path of getContentPaths(project)) {
+    const nextPaths = getContentPaths(project);
+    const removedPaths = excludePaths(currentPaths, nextPaths);
+    currentPaths = nextPaths;
+    for (const path of nextPaths) {
       sessionPaths.add(path);
     }
+    void runBestEffort('return photos to the shelf', () => returnShelfPhotos(removedPaths));
   });
-
-  async function storeProgress(): Promise<void> {
-    await editor.flushAutosave();
-    await projectThumbnails.updateThumbnail(projectId);
-  }
 
   async function releaseUnusedFiles(): Promise<void> {
     const storedPaths = getContentPaths(await projects.loadProject(projectId));
-    const unusedPaths = [...sessionPaths].filter((path) => !storedPaths.includes(path));
-    // A shelf photo that was added and taken out again in this session was never used.
-    await shelf.returnPaths(unusedPaths.filter((path) => !initialPaths.includes(path)));
+    const unusedPaths = excludePaths([...sessionPaths], storedPaths);
+    // The return at the time of the edit may have failed.
+    await returnShelfPhotos(unusedPaths);
     await files.releaseFiles(unusedPaths);
   }
 
   return {
-    storeProgress,
+    async storeProgress() {
+      await editor.flushAutosave();
+      await projectThumbnails.updateThumbnail(projectId);
+    },
     async closeSession() {
       editor.stopAutosave();
       stopTracking();
-      await storeProgress();
+      await editor.flushAutosave();
       stopRetaining();
       await runBestEffort(`release the files of projectId ${projectId}`, releaseUnusedFiles);
+      await projectThumbnails.updateThumbnail(projectId);
     },
   };
 }

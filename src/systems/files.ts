@@ -38,6 +38,10 @@ export function getContentPaths({ frames, background }: Project): string[] {
   return [...new Set(assetRefs)].filter((assetRef) => !isLibraryAsset(assetRef));
 }
 
+export function excludePaths(paths: string[], excludedPaths: string[]): string[] {
+  return paths.filter((path) => !excludedPaths.includes(path));
+}
+
 export function createFileStore({ fileStorage, keyValueStorage }: Services): FileStore {
   const retainedPathSets = new Set<ReadonlySet<string>>();
 

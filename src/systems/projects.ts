@@ -5,7 +5,7 @@ import type { Project } from '@/document/schema';
 import type { ProjectSummary } from '@/document/serialization';
 import type { Services } from '@/services/Services';
 import type { EntitlementStore } from '@/systems/entitlement';
-import { type FileStore, getContentPaths } from '@/systems/files';
+import { excludePaths, type FileStore, getContentPaths } from '@/systems/files';
 import { createProjectRepository, type ProjectIndex } from '@/systems/projectRepository';
 import type { ShelfStore } from '@/systems/shelf';
 import { createId } from '@/utils/createId';
@@ -92,10 +92,7 @@ export function createProjectStore(
 
   async function replaceProject(oldProjectId: string, newProject: Project): Promise<void> {
     const oldProject = await readProject(oldProjectId);
-    const usedPaths = getContentPaths(newProject);
-    await shelf.returnPaths(
-      getContentPaths(oldProject).filter((path) => !usedPaths.includes(path))
-    );
+    await shelf.returnPaths(excludePaths(getContentPaths(oldProject), getContentPaths(newProject)));
     await deleteProject(oldProject);
   }
 

@@ -61,15 +61,15 @@ describe('files', () => {
     expect(await services.fileStorage.hasFile(STICKER_PATH)).toBe(true);
   });
 
-  it('returns a shelf photo whose placement was undone', async () => {
+  it('returns a shelf photo as soon as its placement is undone', async () => {
     await systems.shelf.returnPaths(['shelf/a.jpg']);
     session.applyEdit(setFrames(createPhotoFrame({ assetRef: 'shelf/a.jpg' })));
     await session.flushAutosave();
 
     session.undoEdit();
-    await session.closeSession();
+    await session.flushAutosave();
 
-    expect(getShelfPaths(systems)).toEqual(['shelf/a.jpg']);
+    expect(getShelfPaths(await launchSystems(services))).toEqual(['shelf/a.jpg']);
   });
 });
 

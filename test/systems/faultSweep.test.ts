@@ -1,4 +1,5 @@
 import { createPhotoFrame, createProject, createStickerFrame } from '@test/builders';
+import { getFakeResults } from '@test/fakes/FakeSearchClient';
 import type { FakeServices } from '@test/fakes/FakeServices';
 import {
   createSeededServices,
@@ -89,11 +90,9 @@ const FLOWS: Flow[] = [
     name: 'download',
     states: ['Old(used)', 'Old(used,sticker-1)'],
     async runFlow(systems) {
-      await systems.services.fileStorage.writeFile(
-        'downloads/st_104.png',
-        readSamplePhoto('food-coffee.jpg').bytes
-      );
-      await editFrames(systems, [USED_PHOTO, createStickerFrame()]);
+      const [result] = getFakeResults('sticker');
+      const { localPath } = await systems.search.downloadImage('sticker', result);
+      await editFrames(systems, [USED_PHOTO, createStickerFrame({ localPath })]);
     },
   },
   {

@@ -74,7 +74,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
           <View className={mergeClassNames(isShort && 'flex-1')}>
             <PaywallSlides
               openDocument={route.params?.document}
-              height={getSlideRowHeight(safeHeight, isShort)}
+              maxHeight={getSlideRowHeight(safeHeight, isShort)}
             />
             {/* The compact form makes room for a problem's notice. */}
             <ProBenefits isCompact={safeHeight < COMPACT_HEIGHT || purchase.problem !== null} />

@@ -4,19 +4,33 @@ import { SceneThumbnail } from '@/components/SceneThumbnail';
 import { getSlideHeight } from '@/document/formats';
 import { SAMPLE_SLIDE_COUNT, SampleSlide } from '@/features/start/SampleSlide';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useSystems } from '@/hooks/useSystems';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { SceneDocument } from '@/rendering/sceneTypes';
 import { createRange } from '@/utils/createRange';
 import { formatCount } from '@/utils/formatCount';
 
+const GUTTER = 24;
+const SLIDE_GAP = 3;
+
 interface PaywallSlidesProps {
   /** Defaults to the latest project, or to the sample when there is none. */
   openDocument: SceneDocument | undefined;
-  height: number;
+  maxHeight: number;
 }
 
-export function PaywallSlides({ openDocument, height }: PaywallSlidesProps): ReactNode {
+/** Returns the largest width up to `maxWidth` at which whole slides fill `rowWidth`. */
+function fitSlideWidth(maxWidth: number, rowWidth: number): number {
+  const slideCount = Math.ceil((rowWidth + SLIDE_GAP) / (maxWidth + SLIDE_GAP));
+  return (rowWidth + SLIDE_GAP) / slideCount - SLIDE_GAP;
+}
+
+export function PaywallSlides({ openDocument, maxHeight }: PaywallSlidesProps): ReactNode {
   const { projects } = useSystems();
+  // On a phone the row runs off the screen's edge. Elsewhere it ends with a whole slide.
+  const isFullBleed = useWindowLayout().widthClass === 'compact';
+  const [rowSize, handleLayout] = useMeasuredSize();
   const [result] = useAsyncValue(
     useCallback(async () => {
       const latestProject = projects.visibleProjects$.peek().at(0);
@@ -24,12 +38,13 @@ export function PaywallSlides({ openDocument, height }: PaywallSlidesProps): Rea
     }, [openDocument, projects])
   );
   if (result.status === 'loading') {
-    return <View style={{ height }} />;
+    return <View style={{ height: maxHeight }} />;
   }
 
   const document = result.status === 'loaded' ? result.value : undefined;
   const slideCount = document?.slideCount ?? SAMPLE_SLIDE_COUNT;
-  const width = Math.round(height / getSlideHeight(document?.format ?? 'carousel'));
+  const maxWidth = Math.round(maxHeight / getSlideHeight(document?.format ?? 'carousel'));
+  const width = isFullBleed || !rowSize ? maxWidth : fitSlideWidth(maxWidth, rowSize.width);
   return (
     <ScrollView
       horizontal
@@ -38,8 +53,9 @@ export function PaywallSlides({ openDocument, height }: PaywallSlidesProps): Rea
       role="img"
       aria-label={document ? `Your ${formatCount(slideCount, 'slide')}` : 'A sample carousel'}
       showsHorizontalScrollIndicator={false}
-      style={{ height, flexGrow: 0, flexShrink: 0 }}
-      contentContainerClassName="items-start gap-[3px] px-6"
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: isFullBleed ? 0 : GUTTER }}
+      contentContainerStyle={{ gap: SLIDE_GAP, paddingHorizontal: isFullBleed ? GUTTER : 0 }}
+      onLayout={handleLayout}
     >
       {createRange(slideCount).map((slideIndex) => (
         <View key={slideIndex} className="overflow-hidden rounded-thumbnail">

@@ -59,7 +59,8 @@ export function ProjectGrid({ onCreateProject }: { onCreateProject(): void }): R
   return (
     <ScreenGrid
       items={visibleProjects}
-      preferredCellWidth={isShort ? 136 : 184}
+      preferredCellWidth={isShort ? 136 : 208}
+      estimatedHeightRatio={1.5}
       gap={12}
       header={
         <>

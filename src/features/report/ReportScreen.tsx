@@ -64,7 +64,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   return (
     <FormScreen
       title="Report a problem"
-      subtitle="It goes to our team from your own mail app."
+      subtitle="It goes to our team from your mail app."
       scrollRef={scrollRef}
       headerAction={
         isKeyboardOpen && <Button label="Send" variant="link" size="small" onPress={handleSend} />

@@ -17,7 +17,10 @@ export function ShelfFooter({ selectedCount, onUsePhotos }: ShelfFooterProps): R
       className="border-hairline border-t bg-surface-raised"
       style={{ paddingBottom: bottom, marginLeft: -left, marginRight: -right }}
     >
-      <View className="w-full max-w-[560px] flex-row items-center gap-3 self-center px-4 py-2.5">
+      <View
+        className="flex-row items-center gap-3 px-4 py-2.5"
+        style={{ marginLeft: left, marginRight: right }}
+      >
         <Text aria-live="polite" variant="caption" isMuted className="flex-1">
           {selectedCount === 0
             ? 'Tap to select.\nHold to remove.'

@@ -12,12 +12,14 @@ import { ShelfCell } from '@/features/shelf/ShelfCell';
 import { ShelfFooter } from '@/features/shelf/ShelfFooter';
 import { useShelfRemoval } from '@/features/shelf/useShelfRemoval';
 import { useSystems } from '@/hooks/useSystems';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { createPhotoSelection } from '@/systems/photoSelection';
 import type { ShelfItem } from '@/systems/shelf';
 import { formatCount } from '@/utils/formatCount';
 
 export function ShelfScreen({ navigation }: ScreenProps<'Shelf'>): ReactNode {
   const { feedback, shelf } = useSystems();
+  const { widthClass, isShort } = useWindowLayout();
   const items = useValue(shelf.items$);
   const [{ assetRefs$, togglePhoto }] = useState(() => createPhotoSelection(feedback));
   const selectedAssetRefs = useValue(assetRefs$);
@@ -60,7 +62,8 @@ export function ShelfScreen({ navigation }: ScreenProps<'Shelf'>): ReactNode {
       />
       <ScreenGrid
         items={items}
-        preferredCellWidth={128}
+        preferredCellWidth={widthClass === 'compact' || isShort ? 104 : 176}
+        estimatedHeightRatio={1}
         gap={6}
         header={
           <ScreenTitle

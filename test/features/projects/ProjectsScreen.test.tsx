@@ -3,7 +3,7 @@ import type { FakeServices } from '@test/fakes/FakeServices';
 import { createSeededServices, silenceWarnings } from '@test/launchSystems';
 import { pressButton, pressByRole, readStoredProject } from '@test/renderApp';
 import { layOutScreenGrid, openFromSettings } from '@test/screenActions';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { formatModifiedDate } from '@/features/projects/formatModifiedDate';
 import type { Entitlement } from '@/services/Billing';
 
@@ -52,6 +52,19 @@ it('duplicates a project', async () => {
   await chooseOption('Duplicate');
 
   expect(await screen.findByText('Picos copy')).toBeOnTheScreen();
+});
+
+it('makes one duplicate for a double tap', async () => {
+  await openProjects('yearly');
+  await pressButton('Options for Picos');
+  const menuItem = screen.getByRole('menuitem', { name: 'Duplicate' });
+
+  await act(async () => {
+    fireEvent.press(menuItem);
+    fireEvent.press(menuItem);
+  });
+
+  expect(screen.getByText('3 projects')).toBeOnTheScreen();
 });
 
 it('says so when there is no space for a duplicate', async () => {
