@@ -72,7 +72,7 @@ export async function createPreviewDevice(): Promise<PreviewDevice> {
     photoLibrary: createFakePhotoLibrary(blobStore, libraryState$),
     searchClient: createBrowserSearchClient(),
     shareReceiver: createFakeShareReceiver(blobStore),
-    subjectDetector: await loadBrowserSubjectDetector(photoDecoder),
+    subjectDetector: loadBrowserSubjectDetector(photoDecoder),
     systemFontSource: createFakeSystemFontSource(),
   };
   return { services, billingState$, libraryState$ };

@@ -25,6 +25,11 @@
       #root * {
         scrollbar-width: none;
       }
+      /* A phone never scrolls a clipped view to reveal a focused control. */
+      #root [style*="overflow: hidden"] {
+        /* biome-ignore lint/complexity/noImportantStyles: it overrides an inline style. */
+        overflow: clip !important;
+      }
       aside {
         display: flex;
         flex-direction: column;

@@ -3,6 +3,7 @@ import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { Roboto_600SemiBold } from '@expo-google-fonts/roboto/600SemiBold';
 import { Asset } from 'expo-asset';
 import { TextInput } from 'react-native';
+import { installDragScrollLock } from './dragScrollLock';
 
 const SYSTEM_FONT_ASSETS = {
   400: Roboto_400Regular,
@@ -16,6 +17,13 @@ export async function installPhoneApis(): Promise<void> {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   // Haptics before the first tap would log a browser error.
   navigator.vibrate = () => true;
+  // On a phone, touching the canvas does not blur a text field.
+  document.addEventListener('mousedown', (event) => {
+    if (event.target instanceof Element && event.target.closest('[data-testid=editor-canvas]')) {
+      event.preventDefault();
+    }
+  });
+  installDragScrollLock();
   await Promise.all(
     Object.entries(SYSTEM_FONT_ASSETS).map(async ([weight, asset]) => {
       const fontFace = new FontFace('Roboto', `url("${Asset.fromModule(asset).uri}")`, { weight });

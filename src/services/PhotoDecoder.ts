@@ -8,6 +8,8 @@ export interface PhotoInfo extends Size {
 export interface DecodedPixels extends Size {
   /** Premultiplied sRGB RGBA with `width * 4` bytes a row. It spans its whole buffer. */
   data: Uint8Array;
+  /** True when the image is known to have no transparency, which lets Skia copy it unblended. */
+  isOpaque?: boolean;
 }
 
 /** Both methods reject with `not-found`, `cloud-only`, `access-denied` or `unsupported-file`. */
