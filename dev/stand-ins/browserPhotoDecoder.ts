@@ -52,8 +52,9 @@ export function createBrowserPhotoDecoder({ getBlob }: BrowserBlobStore): PhotoD
       if ('errorMessage' in reply) {
         throw createUnsupportedError(uri, reply.errorMessage);
       }
-      const data = new Uint8Array(reply.buffer);
-      return { ...outputSize, data: reply.isOpaque ? data : premultiplyAlpha(data) };
+      const { buffer, isOpaque } = reply;
+      const data = new Uint8Array(buffer);
+      return { ...outputSize, isOpaque, data: isOpaque ? data : premultiplyAlpha(data) };
     },
   };
 }

@@ -44,9 +44,10 @@ export async function decodeImage(
     getFileRect(region, fileSize),
     { width, height }
   );
+  const alphaType = pixels.isOpaque ? AlphaType.Opaque : AlphaType.Premul;
   const data = Skia.Data.fromBytes(pixels.data);
   const image = Skia.Image.MakeImage(
-    { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul },
+    { width, height, colorType: ColorType.RGBA_8888, alphaType },
     data,
     width * 4
   );

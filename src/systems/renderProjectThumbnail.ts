@@ -6,11 +6,15 @@ import type { ImageStore } from '@/systems/images';
 
 const THUMBNAIL_WIDTH_PX = 540;
 
-/** Returns the first slide as a JPEG. */
+/** Returns the first slide as a JPEG. Rejects when one of its images is unreadable. */
 export async function renderProjectThumbnail(
   { images, fonts }: { images: ImageStore; fonts: FontStore },
   project: SceneDocument
 ): Promise<Uint8Array> {
   const view = createSceneView(project, getSingleSlideRange(0), THUMBNAIL_WIDTH_PX);
-  return (await images.thumbnails.renderThumbnail(view, fonts)).jpegBytes;
+  const { jpegBytes, hasPlaceholder } = await images.thumbnails.renderThumbnail(view, fonts);
+  if (hasPlaceholder) {
+    throw new Error('project has an unreadable image at slideIndex 0');
+  }
+  return jpegBytes;
 }

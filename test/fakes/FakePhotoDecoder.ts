@@ -23,10 +23,10 @@ export function createFakePhotoDecoder({ readUri }: Pick<BlobStore, 'readUri'>):
     decodeRegion: (uri, region, { width, height }) =>
       decodeFile(uri, async (bytes) => {
         const image = sharp(bytes, { autoOrient: true });
-        const source = (await image.metadata()).autoOrient;
+        const { autoOrient: source, hasAlpha } = await image.metadata();
         const scaleX = width / region.width;
         const scaleY = height / region.height;
-        const data = await image
+        const buffer = await image
           .resize(Math.round(source.width * scaleX), Math.round(source.height * scaleY), {
             fit: 'fill',
           })
@@ -40,7 +40,13 @@ export function createFakePhotoDecoder({ readUri }: Pick<BlobStore, 'readUri'>):
           .ensureAlpha()
           .raw()
           .toBuffer();
-        return { width, height, data: premultiplyAlpha(new Uint8Array(data)) };
+        const data = new Uint8Array(buffer);
+        return {
+          width,
+          height,
+          isOpaque: !hasAlpha,
+          data: hasAlpha ? premultiplyAlpha(data) : data,
+        };
       }),
   };
 }
