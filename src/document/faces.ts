@@ -57,3 +57,13 @@ export function countDividers(left: number, right: number): number {
   'worklet';
   return Math.max(Math.ceil(right - EPSILON) - Math.floor(left + EPSILON) - 1, 0);
 }
+
+/** Returns the sum, over `rects` moved by `shift`, of the share that a divider cuts off. */
+export function measureDividerCuts(rects: Rect[], shift: number): number {
+  'worklet';
+  return rects.reduce((total, { x, width }) => {
+    const center = x + shift + width / 2;
+    const distance = Math.abs(center - Math.round(center));
+    return distance < width / 2 ? total + 0.5 - distance / width : total;
+  }, 0);
+}

@@ -1,6 +1,12 @@
 import { getBorderInsets } from '@/document/border';
 import { clampCrop, getDrawnPhotoSize } from '@/document/crop';
-import { convertBoxesToCanvas, type PhotoGeometry, padFaceBox, uniteBoxes } from '@/document/faces';
+import {
+  convertBoxesToCanvas,
+  measureDividerCuts,
+  type PhotoGeometry,
+  padFaceBox,
+  uniteBoxes,
+} from '@/document/faces';
 import { SLIDE_WIDTH_PT } from '@/document/formats';
 import { clampValue, convertToRadians, EPSILON, type Point, type Rect } from '@/document/geometry';
 import type { Box, PhotoFrame } from '@/document/schema';
@@ -51,16 +57,6 @@ function findCenterInterval(length: number, clearance: number, regions: Interval
     end = Math.max(first, second);
   }
   return { start, end };
-}
-
-/** Returns the sum, over `rects` moved by `shift`, of the share that a divider cuts off. */
-function measureDividerCuts(rects: Rect[], shift: number): number {
-  'worklet';
-  return rects.reduce((total, { x, width }) => {
-    const center = x + shift + width / 2;
-    const distance = Math.abs(center - Math.round(center));
-    return distance < width / 2 ? total + 0.5 - distance / width : total;
-  }, 0);
 }
 
 /** Returns the `cropX` within `interval` that cuts the faces least, nearest to `preferredX`. */

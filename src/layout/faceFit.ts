@@ -1,10 +1,20 @@
 import { getDrawnPhotoSize, getVisibleBox } from '@/document/crop';
 import { uniteBoxes } from '@/document/faces';
-import { SLIDE_WIDTH_PT } from '@/document/formats';
-import { clampValue, type Rect } from '@/document/geometry';
+import { SLIDE_WIDTH_PT, SLIDE_WIDTH_PX } from '@/document/formats';
+import { clampValue, EPSILON, type Rect } from '@/document/geometry';
 import type { Box, PhotoFrame } from '@/document/schema';
 import { getEdgeClearance } from '@/document/subjectCrop';
 import { resizeRect } from '@/layout/rects';
+
+/** Removes the same whole number of export pixels from both ends, and leaves at least one. */
+function shortenByPixels(length: number, maxLength: number): number {
+  if (length <= maxLength + EPSILON) {
+    return length;
+  }
+  const pixelPair = 2 / SLIDE_WIDTH_PX;
+  const excess = length - Math.max(maxLength, 1.5 * pixelPair);
+  return length - Math.ceil(excess / pixelPair) * pixelPair;
+}
 
 /** Shortens one side of `rect`, as little as possible, until a covering crop holds `box`. */
 export function shrinkToHoldBox(rect: Rect, frame: PhotoFrame, box: Box | null): Rect {
@@ -16,8 +26,8 @@ export function shrinkToHoldBox(rect: Rect, frame: PhotoFrame, box: Box | null):
   const maxWidth = Math.max(rect.height, (rect.height - 2 * clearance.y) / box.h) * aspect;
   const maxHeight = Math.max(rect.width, (rect.width - 2 * clearance.x) / box.w) / aspect;
   return resizeRect(rect, {
-    width: Math.min(rect.width, maxWidth),
-    height: Math.min(rect.height, maxHeight),
+    width: shortenByPixels(rect.width, maxWidth),
+    height: shortenByPixels(rect.height, maxHeight),
   });
 }
 

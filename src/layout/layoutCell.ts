@@ -85,8 +85,8 @@ function snapToPixels({ x, y, width, height }: Rect): Rect {
   return {
     x: snap(x) / SLIDE_WIDTH_PX,
     y: snap(y) / SLIDE_WIDTH_PX,
-    width: Math.max(snap(x + width) - snap(x), 1) / SLIDE_WIDTH_PX,
-    height: Math.max(snap(y + height) - snap(y), 1) / SLIDE_WIDTH_PX,
+    width: (snap(x + width) - snap(x)) / SLIDE_WIDTH_PX,
+    height: (snap(y + height) - snap(y)) / SLIDE_WIDTH_PX,
   };
 }
 
@@ -95,7 +95,7 @@ export function positionInCell(frame: PhotoFrame, settings: CellSettings): Photo
   if (!frame.layoutCell) {
     return frame;
   }
-  const cellRect = getCellRect(frame.layoutCell, settings);
+  const cellRect = snapToPixels(getCellRect(frame.layoutCell, settings));
   const rect = shrinkToHoldBox(cellRect, frame, frame.isCropManual ? null : getFaceBounds(frame));
-  return refitCrop({ ...frame, ...convertToGeometry(snapToPixels(rect), frame.rotation) });
+  return refitCrop({ ...frame, ...convertToGeometry(rect, frame.rotation) });
 }

@@ -1,7 +1,7 @@
-import { EPSILON } from '@/document/geometry';
+import { EPSILON, type Rect } from '@/document/geometry';
 import { shrinkToHoldBox } from '@/layout/faceFit';
 import { getHeadBounds } from '@/layout/layoutPhoto';
-import { getCellBounds } from '@/layout/rects';
+import { getCellBounds, resizeRect } from '@/layout/rects';
 import { getCellCost, getCoverCost } from '@/layout/search/costs';
 import { measureCell } from '@/layout/search/measureCell';
 import { getOverhangs, SLIVER_WIDTH } from '@/layout/search/slivers';
@@ -15,6 +15,13 @@ const MISALIGNMENT_COST = 2;
 /** The cost of moving a narrowed cell one slide width from the center of its area. */
 const OFF_CENTER_WEIGHT = 0.5;
 
+/** Returns the largest centered part of the cell that shows the heads, with no face over a slide wide. */
+function fitHeads({ photo, rect }: Cell): Rect {
+  const headRect = shrinkToHoldBox(rect, photo.frame, getHeadBounds(photo.frame));
+  const width = Math.min(headRect.width, ...photo.faceRegions.paddedFaces.map(({ w }) => 1 / w));
+  return resizeRect(rect, { width, height: Math.min(rect.height, width / photo.aspect) });
+}
+
 /**
  * Narrows a cell that spans slides and is too wide to hold its faces, until it shows their heads,
  * and moves it to the position of least cost within its former area.
@@ -25,7 +32,7 @@ function narrowSpanningCell(cell: Cell, { slideHeight }: LayoutContext): Cell {
   if (rect.width <= 1 || faceRect.width > rect.width - EPSILON) {
     return cell;
   }
-  const headRect = shrinkToHoldBox(rect, photo.frame, getHeadBounds(photo.frame));
+  const headRect = fitHeads(cell);
   const candidates = createRange(POSITION_STEP_COUNT + 1).map((step) => {
     const x = rect.x + ((rect.width - headRect.width) * step) / POSITION_STEP_COUNT;
     const moved = { ...cell, rect: { ...headRect, x } };
@@ -40,11 +47,14 @@ function narrowSpanningCell(cell: Cell, { slideHeight }: LayoutContext): Cell {
 }
 
 function trimSlivers(cell: Cell): Cell {
-  const { left, right } = getOverhangs(getCellBounds(cell));
-  const { x, width } = cell.rect;
-  const leftTrim = left < SLIVER_WIDTH && left < width / 2 ? left : 0;
-  const rightTrim = right < SLIVER_WIDTH && right <= width / 2 ? right : 0;
-  return { ...cell, rect: { ...cell.rect, x: x + leftTrim, width: width - leftTrim - rightTrim } };
+  const rect = shrinkToHoldBox(cell.rect, cell.photo.frame, cell.photo.faceBounds);
+  const { left, right } = getOverhangs(getCellBounds({ ...cell, rect }));
+  const leftTrim = left < Math.min(SLIVER_WIDTH, rect.width / 2) ? left : 0;
+  const rightTrim = right < Math.min(SLIVER_WIDTH, rect.width / 2) ? right : 0;
+  const width = rect.width - leftTrim - rightTrim;
+  return width < rect.width
+    ? { ...cell, rect: { ...cell.rect, x: rect.x + leftTrim, width } }
+    : cell;
 }
 
 /** Repairs what the search had no way to avoid. */

@@ -1,4 +1,4 @@
-import { countDividers } from '@/document/faces';
+import { countDividers, measureDividerCuts } from '@/document/faces';
 import { EPSILON, intersectRects, type Rect } from '@/document/geometry';
 import { shrinkToHoldBox } from '@/layout/faceFit';
 import type { MeasuredCell } from '@/layout/search/measureCell';
@@ -17,7 +17,8 @@ const WEIGHTS = {
   sliver: 30,
   shortOverhang: 1.5,
   dividedSubject: 0.5,
-  dividedFace: 8,
+  dividedFace: 3,
+  dividedFaceShare: 24,
   coveredSubject: 3,
   coveredFace: 12,
   weakCover: 4,
@@ -84,7 +85,8 @@ function getDividerCost({ bounds, faces, subject }: MeasuredCell): number {
     (overhang < SLIVER_WIDTH ? WEIGHTS.sliver : 0) +
     (overhang < MIN_OVERHANG ? WEIGHTS.shortOverhang : 0) +
     (isSubjectDivided ? WEIGHTS.dividedSubject : 0) +
-    WEIGHTS.dividedFace * faces.filter(isDivided).length
+    WEIGHTS.dividedFace * faces.filter(isDivided).length +
+    WEIGHTS.dividedFaceShare * measureDividerCuts(faces, 0)
   );
 }
 

@@ -1,0 +1,73 @@
+import { createPhotoFrame, createProject } from '@test/builders';
+import { selectFrame } from '@test/canvasActions';
+import { buildFromSources, buildLandscapes } from '@test/layout/layoutBuilders';
+import { pressButton, renderEditor } from '@test/renderApp';
+import { getSampleSource } from '@test/samplePhotos';
+import { screen } from '@testing-library/react-native';
+import type { Project } from '@/document/schema';
+
+const OFFER = 'Show the whole panorama?';
+const FACE_HINT = 'A face is split between slides 1 and 2.';
+
+function buildPanorama(): Project {
+  return buildFromSources([getSampleSource('panorama-sunset.jpg')]);
+}
+
+/** The face is 0.15 slide widths wide and centered on `x`. */
+function createFaceProject(x: number): Project {
+  const faceBoxes = [{ x: 0.4, y: 0.3, w: 0.2, h: 0.3 }];
+  return createProject({ frames: [createPhotoFrame({ x, width: 0.75, height: 0.5, faceBoxes })] });
+}
+
+/** A duplicate lies 0.05 slide widths to the right of its original. */
+async function duplicateFaceOntoDivider(): Promise<void> {
+  await renderEditor(createFaceProject(0.92));
+  await selectFrame('photo-1');
+  await pressButton('Duplicate');
+}
+
+describe('whole panorama offer', () => {
+  it('adds the slides that the panorama needs in one press', async () => {
+    await renderEditor(buildPanorama());
+
+    await pressButton('Use 4 slides');
+
+    expect(screen.getByText('4 slides · 4:5')).toBeOnTheScreen();
+  });
+
+  it('can be dismissed', async () => {
+    await renderEditor(buildPanorama());
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText(OFFER)).toBeNull();
+  });
+
+  it('is absent when three slides show the whole width', async () => {
+    await renderEditor(buildLandscapes(1));
+
+    expect(screen.queryByText(OFFER)).toBeNull();
+  });
+});
+
+describe('face hint', () => {
+  it('names the slides when an edit puts a face on a divider', async () => {
+    await duplicateFaceOntoDivider();
+
+    expect(screen.getByText(FACE_HINT)).toBeOnTheScreen();
+  });
+
+  it.each(['Dismiss', 'Undo'])('disappears on %s', async (buttonName) => {
+    await duplicateFaceOntoDivider();
+
+    await pressButton(buttonName);
+
+    expect(screen.queryByText(FACE_HINT)).toBeNull();
+  });
+
+  it('is absent for a face that was on a divider when the editor opened', async () => {
+    await renderEditor(createFaceProject(1));
+
+    expect(screen.queryByText(FACE_HINT)).toBeNull();
+  });
+});
