@@ -8,7 +8,7 @@ import {
   uniteBoxes,
 } from '@/document/faces';
 import { SLIDE_WIDTH_PT } from '@/document/formats';
-import { clampValue, convertToRadians, EPSILON, type Point, type Rect } from '@/document/geometry';
+import { clampValue, convertToRadians, EPSILON, type Point } from '@/document/geometry';
 import type { Box, PhotoFrame } from '@/document/schema';
 
 type EdgeStyle = Pick<PhotoFrame, 'borderWidth' | 'borderStyle' | 'cornerRadius'>;

@@ -25,7 +25,7 @@ export function LayoutPanel(): ReactNode {
           isCompact
           icon={Images}
           title="No photos to lay out"
-          message="Add a photo and the layouts that suit it appear here."
+          message="Add one to see the layouts that suit it."
           action={{ label: 'Add a photo', onPress: () => editor.openPanel('addPhoto') }}
         />
       )}

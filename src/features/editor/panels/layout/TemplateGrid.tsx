@@ -50,7 +50,7 @@ export function TemplateGrid(): ReactNode {
       ref={scrollRef}
       role="radiogroup"
       aria-label="Layouts"
-      contentContainerClassName="items-start gap-3 px-4 pt-1"
+      contentContainerClassName="items-start gap-2 px-4 pt-1"
     >
       {columns.map((column) => (
         <View
