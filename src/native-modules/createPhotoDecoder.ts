@@ -40,9 +40,10 @@ export function createPhotoDecoder(decoderModule: PhotoDecoderModule): PhotoDeco
   const limitDecodes = pLimit(MAX_CONCURRENT_DECODES);
 
   async function decodeRegion(uri: string, region: Rect, output: Size): Promise<DecodedPixels> {
-    const plan = computeDecodePlan(await decoderModule.getInfo(uri), region, output);
-    const buffer = await decoderModule.decodePixels(uri, plan);
-    return { width: output.width, height: output.height, data: new Uint8Array(buffer) };
+    const info = await decoderModule.getInfo(uri);
+    const buffer = await decoderModule.decodePixels(uri, computeDecodePlan(info, region, output));
+    const { width, height } = output;
+    return { width, height, data: new Uint8Array(buffer), isOpaque: info.isOpaque };
   }
 
   return {

@@ -9,7 +9,7 @@ const WHOLE_PHOTO = { x: 0, y: 0, ...SOURCE };
 
 function createDecoderModule(source: Size): jest.Mocked<PhotoDecoderModule> {
   return {
-    getInfo: jest.fn().mockResolvedValue({ ...source, byteCount: 1000 }),
+    getInfo: jest.fn().mockResolvedValue({ ...source, byteCount: 1000, isOpaque: true }),
     decodePixels: jest.fn().mockResolvedValue(new Uint8Array([9, 8, 7, 255]).buffer),
     getFileName: jest.fn(),
   };
@@ -21,12 +21,17 @@ async function getDecodePlan(source: Size, region: Rect, outputSize: Size): Prom
   return decoderModule.decodePixels.mock.calls[0][1];
 }
 
-it('returns the pixels with their size', async () => {
+it('returns the pixels with their size and opacity', async () => {
   const decoder = createPhotoDecoder(createDecoderModule(SOURCE));
 
   const pixels = await decoder.decodeRegion(URI, WHOLE_PHOTO, { width: 1, height: 1 });
 
-  expect(pixels).toEqual({ width: 1, height: 1, data: new Uint8Array([9, 8, 7, 255]) });
+  expect(pixels).toEqual({
+    width: 1,
+    height: 1,
+    data: new Uint8Array([9, 8, 7, 255]),
+    isOpaque: true,
+  });
 });
 
 it('positions the photo so that the region fills the output', async () => {
