@@ -6,8 +6,6 @@ const MAX_RESULT_COUNT = 72;
 /** Bounds the cost of one query. */
 const MAX_WORD_COUNT = 6;
 const MIN_TYPO_WORD_LENGTH = 3;
-/** From this length a word may be 2 edits away, as a mistyped "cherries" is from "cherry". */
-const LONG_WORD_LENGTH = 7;
 const FIELD_BOOSTS = { themes: 7, title: 2.5, keywords: 1 };
 /** Score factor for each earlier result of the same collection, so that styles mix. */
 const COLLECTION_DECAY = 0.94;
@@ -77,9 +75,11 @@ export function createSearchIndex(entries: CatalogEntry[]): SearchIndex {
     if (term !== undefined || word.length < MIN_TYPO_WORD_LENGTH) {
       return { queries: [term ?? word], prefix: word.length > 1 };
     }
-    const fuzzy = word.length < LONG_WORD_LENGTH ? 1 : 2;
-    const transpositions = getTranspositions(word).map(getSingular);
-    return { combineWith: 'OR', queries: [{ queries: [singular], fuzzy }, ...transpositions] };
+    // An unfinished plural ("cherrie") and swapped letters are both 2 edits from their term.
+    const corrections = [`${word}s`, ...getTranspositions(word)]
+      .map(getSingular)
+      .filter((correction) => prefixes.has(correction));
+    return { combineWith: 'OR', queries: [{ queries: [singular], fuzzy: 1 }, ...corrections] };
   }
 
   return {

@@ -18,7 +18,7 @@ export function getSingular(word: string): string {
   return word.length < MIN_PLURAL_LENGTH ? word : pluralize.singular(word);
 }
 
-/** Returns `word` with each pair of adjacent letters swapped, which edit distance counts as 2. */
+/** Returns `word` with each pair of adjacent letters swapped. */
 export function getTranspositions(word: string): string[] {
   return Array.from(
     { length: word.length - 1 },

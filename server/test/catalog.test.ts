@@ -103,7 +103,7 @@ describe('relevance', () => {
     ['an extra letter', 'butterrfly'],
     ['a wrong letter', 'butterfky'],
     ['swapped letters', 'butterlfy'],
-    ['a plural with a typo', 'butterflues'],
+    ['a plural with a typo', 'buterflies'],
   ]) {
     it(`finds the item despite ${description}`, async () => {
       assert.match(await getFirstIds('sticker', query), /emoji-butterfly/);

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { getIconData, iconToHTML, iconToSVG } from '@iconify/utils';
+import { getIconData } from '@iconify/utils/lib/icon-set/get-icon';
+import { iconToSVG } from '@iconify/utils/lib/svg/build';
+import { iconToHTML } from '@iconify/utils/lib/svg/html';
 import type compactEmoji from 'emojibase-data/en/compact.json';
 import type { StickerEntry } from '../catalogTypes';
 import { createImageId } from '../createImageId';

@@ -1,15 +1,24 @@
 import type { ReactNode } from 'react';
-import { setSearchBackground } from '@/document/searchEdits';
+import { isBackgroundCovered } from '@/document/background';
+import { type DownloadedImage, setSearchBackground } from '@/document/searchEdits';
 import { ImageSearch } from '@/features/editor/panels/search/ImageSearch';
 import { useEditor } from '@/features/editor/useEditor';
+import { useSystems } from '@/hooks/useSystems';
 
 /** The Background panel's Search tab. */
 export function BackgroundSearch(): ReactNode {
-  const { applyEdit } = useEditor();
-  return (
-    <ImageSearch
-      kind="background"
-      onDownloaded={(image) => applyEdit((project) => setSearchBackground(project, image))}
-    />
-  );
+  const editor = useEditor();
+  const { feedback } = useSystems();
+
+  function applyBackground(image: DownloadedImage): void {
+    editor.applyEdit((project) => setSearchBackground(project, image));
+    if (isBackgroundCovered(editor.project$.peek())) {
+      feedback.showToast({
+        message: 'Your photos cover the background.',
+        action: { label: 'Change layout', onPress: () => editor.openPanel('layout') },
+      });
+    }
+  }
+
+  return <ImageSearch kind="background" onDownloaded={applyBackground} />;
 }

@@ -68,7 +68,7 @@ export function ResultTile({
         )}
       >
         <Image
-          alt=""
+          accessibilityLabel=""
           source={source}
           recyclingKey={uri}
           cachePolicy={isRecent ? 'memory' : 'memory-disk'}
