@@ -39,7 +39,7 @@ export function ColorPicker({ color, leading, onPreview, onCommit }: ColorPicker
         boundedThumb
         thumbShape="circle"
         thumbSize={28}
-        thumbStyle={{ borderColor: '#FFFFFF', borderWidth: 3 }}
+        thumbInnerStyle={{ borderColor: '#FFFFFF', borderWidth: 3 }}
         sliderThickness={44}
         onChangeJS={handleChange}
         onCompleteJS={handleComplete}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ColorDot } from '@/components/color/ColorDot';
 import { HueWheel } from '@/components/color/HueWheel';
 import { Swatch } from '@/components/color/Swatch';
-import { ScrollRow } from '@/components/ScrollRow';
+import { OptionRow } from '@/components/OptionRow';
 import { INKS, type InkId } from '@/document/inks';
 
 const SWATCH_INK_IDS: InkId[] = [
@@ -32,7 +32,12 @@ interface SwatchRowProps {
 export function SwatchRow({ label, color, onSelect, onOpenPicker }: SwatchRowProps): ReactNode {
   const selectedInkId = SWATCH_INK_IDS.find((inkId) => INKS[inkId].color === color.toUpperCase());
   return (
-    <ScrollRow role="radiogroup" aria-label={label} contentContainerClassName="px-2.5">
+    <OptionRow
+      label={label}
+      selectedIndex={selectedInkId ? SWATCH_INK_IDS.indexOf(selectedInkId) + 1 : 0}
+      optionCount={SWATCH_INK_IDS.length + 1}
+      contentContainerClassName="px-2.5"
+    >
       <Swatch label="Custom color" isSelected={!selectedInkId} onPress={onOpenPicker}>
         <View className="pointer-events-none items-center justify-center">
           <HueWheel />
@@ -51,6 +56,6 @@ export function SwatchRow({ label, color, onSelect, onOpenPicker }: SwatchRowPro
           <ColorDot color={INKS[inkId].color} />
         </Swatch>
       ))}
-    </ScrollRow>
+    </OptionRow>
   );
 }

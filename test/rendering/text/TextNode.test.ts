@@ -1,6 +1,6 @@
 import { createProject, createTextFrame } from '@test/builders';
 import { createFakeServices } from '@test/fakes/FakeServices';
-import { getLineBounds } from '@test/inkBounds';
+import { getLineBounds } from '@test/lineBounds';
 import { getColorDistance, getMismatchRatio, getPixelColor, type Pixels } from '@test/pixels';
 import { renderScene } from '@test/renderScene';
 import { TEXT_FACES, type TextFrame } from '@/document/schema';
@@ -11,13 +11,13 @@ function renderText(overrides: Partial<TextFrame>, slideCount = 1): Promise<Pixe
   return renderScene(createProject({ slideCount, frames }), createFakeServices());
 }
 
-async function measureInkWidth(overrides: Partial<TextFrame>): Promise<number> {
+async function measureDrawnWidth(overrides: Partial<TextFrame>): Promise<number> {
   const [{ left, right }] = getLineBounds(await renderText(overrides));
   return right - left;
 }
 
 it('draws each of the seven faces in a different typeface', async () => {
-  const widths = await Promise.all(TEXT_FACES.map((face) => measureInkWidth({ face })));
+  const widths = await Promise.all(TEXT_FACES.map((face) => measureDrawnWidth({ face })));
 
   expect(new Set(widths).size).toBe(7);
 });
@@ -39,7 +39,7 @@ it.each([
 });
 
 it('draws a joined emoji as one glyph', async () => {
-  expect(await measureInkWidth({ text: '👨‍👩‍👧‍👦', sizePt: 48 })).toBeLessThan(190);
+  expect(await measureDrawnWidth({ text: '👨‍👩‍👧‍👦', sizePt: 48 })).toBeLessThan(190);
 });
 
 it('draws no outline over an emoji', async () => {
@@ -58,9 +58,9 @@ it('extends a 4 pt outline 12 px on each side of a script swash', async () => {
     width: 0.5,
     align: 'left',
   } as const;
-  const plainWidth = await measureInkWidth(swash);
+  const plainWidth = await measureDrawnWidth(swash);
 
-  const outlinedWidth = await measureInkWidth({
+  const outlinedWidth = await measureDrawnWidth({
     ...swash,
     outlineWidth: 4,
     outlineColor: '#111111',

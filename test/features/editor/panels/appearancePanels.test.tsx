@@ -5,6 +5,7 @@ import { closePanelAndReadProject, dragSlider, moveSlider, pressSwatch } from '@
 import { pressButton, pressByRole, renderEditor } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { PhotoFrame } from '@/document/schema';
+import { Scene } from '@/rendering/Scene';
 
 function renderTwoPhotos(firstPhoto: Partial<PhotoFrame> = {}): Promise<FakeServices> {
   const frames = [createPhotoFrame(firstPhoto), createPhotoFrame({ id: 'photo-2', x: 1.5 })];
@@ -19,6 +20,10 @@ async function openForFirstPhoto(
   await selectFrame('photo-1');
   await pressButton(tool);
   return services;
+}
+
+function getSceneProps(): typeof screen.root.props {
+  return screen.UNSAFE_getByType(Scene).props;
 }
 
 describe('Adjust', () => {
@@ -63,15 +68,36 @@ describe('Adjust', () => {
   });
 
   it.each(['Intensity', 'Warmth'])(
-    'does not edit the project during a drag of %s',
+    'does not re-render the scene during a drag of %s',
     async (label) => {
       await openForFirstPhoto('Adjust', { filterId: 'film' });
+      const propsBeforeDrag = getSceneProps();
 
       moveSlider(label, [80, 90]);
 
-      expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+      expect(getSceneProps()).toBe(propsBeforeDrag);
     }
   );
+
+  it('keeps the live value after release, so that the old value never flashes', async () => {
+    await openForFirstPhoto('Adjust');
+
+    await dragSlider('Warmth', [70, 80]);
+
+    expect(getSceneProps().liveAdjustment.get()).toEqual({
+      frameId: 'photo-1',
+      values: { warmth: 30 },
+    });
+  });
+
+  it('clears the live value on undo', async () => {
+    await openForFirstPhoto('Adjust');
+    await dragSlider('Warmth', [70, 80]);
+
+    await pressButton('Undo');
+
+    expect(getSceneProps().liveAdjustment.get()).toBeNull();
+  });
 
   it('offers to add a photo when there is none', async () => {
     await renderEditor(createProject());

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { ScrollRow } from '@/components/ScrollRow';
+import { OptionRow } from '@/components/OptionRow';
 import { SliderRow } from '@/components/SliderRow';
 import { setPhotoAppearance } from '@/document/appearanceEdits';
 import { MAX_WARMTH } from '@/document/limits';
@@ -9,6 +9,8 @@ import { FilterOption } from '@/features/editor/panels/adjust/FilterOption';
 import { useEditor } from '@/features/editor/useEditor';
 import type { LiveAdjustment } from '@/rendering/sceneTypes';
 import { playSelectionHaptic } from '@/utils/haptics';
+
+const FILTER_OPTIONS = [null, ...FILTER_IDS];
 
 interface AdjustControlsProps {
   /** Supplies the previews and the displayed values. */
@@ -51,8 +53,12 @@ export function AdjustControls({ photo, frameId }: AdjustControlsProps): ReactNo
 
   return (
     <>
-      <ScrollRow role="radiogroup" aria-label="Filter">
-        {[null, ...FILTER_IDS].map((filterId) => (
+      <OptionRow
+        label="Filter"
+        selectedIndex={FILTER_OPTIONS.indexOf(photo.filterId)}
+        optionCount={FILTER_OPTIONS.length}
+      >
+        {FILTER_OPTIONS.map((filterId) => (
           <FilterOption
             key={filterId ?? 'none'}
             photo={photo}
@@ -61,7 +67,7 @@ export function AdjustControls({ photo, frameId }: AdjustControlsProps): ReactNo
             onPress={() => selectFilter(filterId)}
           />
         ))}
-      </ScrollRow>
+      </OptionRow>
       <View>
         <SliderRow
           label="Intensity"

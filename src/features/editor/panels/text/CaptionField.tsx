@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { MAX_TEXT_LENGTH } from '@/document/limits';
@@ -24,6 +24,8 @@ function estimateRowCount(text: string): number {
 
 /** It sets no `maxLength`, because the platform would cut a joined emoji in half. */
 export function CaptionField({ text, ...props }: CaptionFieldProps): ReactNode {
+  // Platforms differ in where focus puts the cursor, so it is controlled until the first focus.
+  const [hasBeenFocused, setHasBeenFocused] = useState(!props.autoFocus);
   const counter = (
     <Text variant="label" isMuted className="self-end pb-2">
       {text.length}/{MAX_TEXT_LENGTH}
@@ -38,6 +40,8 @@ export function CaptionField({ text, ...props }: CaptionFieldProps): ReactNode {
       placeholder={PLACEHOLDER_TEXT}
       value={text}
       numberOfLines={Math.min(estimateRowCount(text), MAX_ROW_COUNT)}
+      selection={hasBeenFocused ? undefined : { start: text.length, end: text.length }}
+      onFocus={() => setHasBeenFocused(true)}
       textAlignVertical="top"
       trailing={text.length >= COUNTER_THRESHOLD && counter}
       {...props}

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
-import { ScrollRow } from '@/components/ScrollRow';
+import { OptionRow } from '@/components/OptionRow';
 import { TEXT_FACES, type TextFace } from '@/document/schema';
 import { useSceneFonts } from '@/hooks/useSceneFonts';
 
 /** The font sizes make the labels look equally large. */
 const FACE_CHIPS: Record<TextFace, { label: string; fontSize: number }> = {
-  bundledSerif: { label: 'Headline', fontSize: 16 },
-  bundledSans: { label: 'Modern', fontSize: 14 },
-  bundledScript: { label: 'Script', fontSize: 22 },
-  sys1: { label: 'Classic', fontSize: 15 },
-  sys2: { label: 'Book', fontSize: 15 },
+  bundledSerif: { label: 'Headline', fontSize: 15 },
+  bundledSans: { label: 'Modern', fontSize: 13 },
+  bundledScript: { label: 'Script', fontSize: 21 },
+  sys1: { label: 'Classic', fontSize: 14 },
+  sys2: { label: 'Book', fontSize: 14 },
   sys3: { label: 'Mono', fontSize: 14 },
-  sys4: { label: 'Narrow', fontSize: 16 },
+  sys4: { label: 'Narrow', fontSize: 15 },
 };
 
 interface FaceChipsProps {
@@ -23,7 +23,12 @@ interface FaceChipsProps {
 export function FaceChips({ selectedFace, onSelect }: FaceChipsProps): ReactNode {
   const fonts = useSceneFonts();
   return (
-    <ScrollRow role="radiogroup" aria-label="Font">
+    <OptionRow
+      label="Font"
+      selectedIndex={TEXT_FACES.indexOf(selectedFace)}
+      optionCount={TEXT_FACES.length}
+      contentContainerClassName="gap-1.5 px-4"
+    >
       {TEXT_FACES.map((face) => (
         <Chip
           key={face}
@@ -37,6 +42,6 @@ export function FaceChips({ selectedFace, onSelect }: FaceChipsProps): ReactNode
           onPress={() => onSelect(face)}
         />
       ))}
-    </ScrollRow>
+    </OptionRow>
   );
 }

@@ -1,6 +1,6 @@
 import type { Pixels } from '@test/pixels';
 
-interface InkBounds {
+interface LineBounds {
   left: number;
   top: number;
   right: number;
@@ -8,8 +8,8 @@ interface InkBounds {
 }
 
 /** Returns the bounds of the dark pixels in each run of consecutive rows that has any. */
-export function getLineBounds({ width, height, data }: Pixels): InkBounds[] {
-  const lines: InkBounds[] = [];
+export function getLineBounds({ width, height, data }: Pixels): LineBounds[] {
+  const lines: LineBounds[] = [];
   for (let y = 0; y < height; y += 1) {
     for (let x = 0; x < width; x += 1) {
       const green = data[(y * width + x) * 4 + 1];
