@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { createPhotoFrame, createProject, createTextFrame } from '@test/builders';
 import { getLineBounds } from '@test/lineBounds';
-import { decodePixels, getMismatchRatio } from '@test/pixels';
+import { decodePixels, getMismatchRatio, type Pixels } from '@test/pixels';
 import { rotateVector } from '@/document/geometry';
 import { TEXT_FACES } from '@/document/schema';
 import { addVectors } from '@/document/vectors';
@@ -43,9 +43,13 @@ async function rotateFrame(page: Page, frameId: string, degrees: number): Promis
   );
 }
 
+async function exportFirstSlide(page: Page): Promise<Pixels> {
+  const [slide] = await saveSlides(page);
+  return decodePixels(slide);
+}
+
 /** Returns the width of each line of text, as a share of the image's width. */
-async function measureLines(image: Buffer): Promise<number[]> {
-  const pixels = await decodePixels(image);
+function measureLines(pixels: Pixels): number[] {
   return getLineBounds(pixels).map(({ left, right }) => (right - left) / pixels.width);
 }
 
@@ -62,14 +66,13 @@ test('acceptance 8: rotated, outlined text is restored identically after a resta
     .poll(async () => (await readStoredProject(page)).frames[1])
     .toMatchObject({ text: 'Summer', rotation: 30, outlineWidth: 4 });
   await getButton(page, 'Done').click();
-  const [expectedSlide] = await saveSlides(page);
+  const expectedSlide = await exportFirstSlide(page);
   const expectedProject = await readStoredProject(page);
 
   await launchApp(page);
   await continueProject(page);
 
-  const [slide] = await saveSlides(page);
-  expect(slide.equals(expectedSlide)).toBe(true);
+  expect(getMismatchRatio(await exportFirstSlide(page), expectedSlide, 0)).toBe(0);
   // The thumbnail is a cache that the Start screen may render again.
   expect({ ...(await readStoredProject(page)), thumbnailPath: null }).toEqual({
     ...expectedProject,
@@ -90,7 +93,7 @@ test('typing after a double tap continues the text and shows on the canvas', asy
 test('text stored in the legacy headline face exports in the serif face', async ({ page }) => {
   const project = createProject({ frames: [createTextFrame({ face: 'bundledSerif' })] });
   await openProject(page, project);
-  const [expectedSlide] = await saveSlides(page);
+  const expectedSlide = await exportFirstSlide(page);
 
   await seedStorage(page, {
     'project:project-1': JSON.stringify(project).replace('bundledSerif', 'headline'),
@@ -98,8 +101,7 @@ test('text stored in the legacy headline face exports in the serif face', async 
   await launchApp(page);
   await continueProject(page);
 
-  const [slide] = await saveSlides(page);
-  expect(slide.equals(expectedSlide)).toBe(true);
+  expect(getMismatchRatio(await exportFirstSlide(page), expectedSlide, 0)).toBe(0);
 });
 
 test('emoji and CJK typed offline export as they do online', async ({ page, context }) => {
@@ -109,16 +111,14 @@ test('emoji and CJK typed offline export as they do online', async ({ page, cont
   await context.setOffline(true);
   await continueProject(page);
   await addText(page, 'Summer 夏 여름 🌊');
-  const [offlineSlide] = await saveSlides(page);
+  const offlineSlide = await exportFirstSlide(page);
 
   await context.setOffline(false);
   await launchApp(page);
   await continueProject(page);
 
-  const [onlineSlide] = await saveSlides(page);
-  expect(
-    getMismatchRatio(await decodePixels(offlineSlide), await decodePixels(onlineSlide), 0)
-  ).toBe(0);
+  const onlineSlide = await exportFirstSlide(page);
+  expect(getMismatchRatio(offlineSlide, onlineSlide, 0)).toBe(0);
 });
 
 test.describe('at a phone’s pixel density', () => {
@@ -140,13 +140,12 @@ test.describe('at a phone’s pixel density', () => {
       })
     );
     await openProject(page, createProject({ slideCount: 1, frames }));
-    const [slide] = await saveSlides(page);
-    const expectedWidths = await measureLines(slide);
+    const expectedWidths = measureLines(await exportFirstSlide(page));
     const first = await getFrameRect(page, 'bundledSerif');
     const last = await getFrameRect(page, 'sys4');
     const clip = { ...first, y: first.y + 2, height: last.y + last.height - first.y - 4 };
 
-    const editorWidths = await measureLines(await page.screenshot({ clip }));
+    const editorWidths = measureLines(await decodePixels(await page.screenshot({ clip })));
 
     expect(expectedWidths.length).toBeGreaterThanOrEqual(14);
     expect(editorWidths.map((width) => width * 0.76)).toEqual(

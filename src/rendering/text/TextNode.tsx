@@ -1,5 +1,5 @@
 import { Picture } from '@shopify/react-native-skia';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import type { Frame, TextFrame } from '@/document/schema';
 import { recordTextPicture } from '@/rendering/text/recordTextPicture';
@@ -9,15 +9,11 @@ interface TextNodeProps {
   frame: TextFrame;
   fonts: SceneFonts;
   /** The size and wrap width follow this value, with no React render. */
-  liveFrame?: SharedValue<Frame>;
+  liveFrame: SharedValue<Frame>;
 }
 
-function StaticText({ frame, fonts }: TextNodeProps): ReactNode {
-  const picture = useMemo(() => recordTextPicture(frame, fonts), [frame, fonts]);
-  return <Picture picture={picture} />;
-}
-
-function LiveText({ frame, fonts, liveFrame }: Required<TextNodeProps>): ReactNode {
+/** Draws the text centered on the origin, in export pixels. */
+export function TextNode({ frame, fonts, liveFrame }: TextNodeProps): ReactNode {
   const currentFrame = useDerivedValue(() => {
     const latest = liveFrame.get();
     return latest.id === frame.id && latest.kind === 'text' ? latest : frame;
@@ -29,13 +25,4 @@ function LiveText({ frame, fonts, liveFrame }: Required<TextNodeProps>): ReactNo
     recordTextPicture({ ...frame, width: width.get(), sizePt: sizePt.get() }, fonts)
   );
   return <Picture picture={picture} />;
-}
-
-/** Draws the text centered on the origin, in export pixels. */
-export function TextNode({ frame, fonts, liveFrame }: TextNodeProps): ReactNode {
-  return liveFrame ? (
-    <LiveText frame={frame} fonts={fonts} liveFrame={liveFrame} />
-  ) : (
-    <StaticText frame={frame} fonts={fonts} />
-  );
 }
