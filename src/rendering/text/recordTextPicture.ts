@@ -23,7 +23,9 @@ import {
 
 // Lengths are in layout units, so they scale with the text.
 const BACKING_RADIUS = 52;
-const SHADOW = { offsetY: 6, sigma: 14, color: 'rgba(0, 0, 0, 0.62)' };
+const SHADOW = { offsetY: 6, sigma: 14 };
+/** Thin letters need a darker shadow than a solid backing does. */
+const SHADOW_OPACITIES = { letters: 0.85, backing: 0.4 };
 /** Centers the letters of faces whose metrics place them low or high in the line. */
 const BASELINE_SHIFTS: Partial<Record<TextFace, number>> = { bundledSerif: -16, bundledScript: 10 };
 
@@ -53,10 +55,10 @@ function drawOutline(canvas: SkCanvas, frame: TextFrame, fonts: SceneFonts): voi
 }
 
 /** Unlike a paragraph shadow, a layer's shadow follows the outline, the backing and emoji. */
-function beginShadowLayer(canvas: SkCanvas, bounds: SkRect, scale: number): void {
+function beginShadowLayer(canvas: SkCanvas, bounds: SkRect, scale: number, opacity: number): void {
   'worklet';
   const sigma = SHADOW.sigma * scale;
-  const color = Skia.Color(SHADOW.color);
+  const color = Skia.Color(`rgba(0, 0, 0, ${opacity})`);
   const paint = Skia.Paint();
   paint.setImageFilter(
     Skia.ImageFilter.MakeDropShadow(0, SHADOW.offsetY * scale, sigma, sigma, color, null)
@@ -78,7 +80,8 @@ export function recordTextPicture(frame: TextFrame, fonts: SceneFonts): SkPictur
 
   const picture = recordPicture((canvas) => {
     if (frame.hasShadow) {
-      beginShadowLayer(canvas, bounds, scale);
+      const opacity = SHADOW_OPACITIES[frame.backingColor === null ? 'letters' : 'backing'];
+      beginShadowLayer(canvas, bounds, scale, opacity);
     } else {
       canvas.save();
     }
