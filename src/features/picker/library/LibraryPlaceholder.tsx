@@ -4,8 +4,14 @@ import Images from 'lucide-react-native/icons/images';
 import type { ComponentProps, ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
+import { Notice } from '@/components/Notice';
 import { useAccessActions } from '@/features/picker/library/useAccessActions';
+import { useSystems } from '@/hooks/useSystems';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { LibraryBrowser } from '@/systems/libraryBrowser';
+
+/** In a lower window, the shelf row would push an empty state's button out of view. */
+const MIN_HEIGHT_WITH_SHELF = 720;
 
 interface LibraryPlaceholderProps {
   browser: LibraryBrowser;
@@ -15,6 +21,9 @@ interface LibraryPlaceholderProps {
 /** Explains why the grid has no photos, and offers the next step. */
 export function LibraryPlaceholder({ browser, isCompact }: LibraryPlaceholderProps): ReactNode {
   const { status, isLimited, album } = useValue(browser.state$);
+  const { shelf } = useSystems();
+  const hasShelfItems = useValue(() => shelf.items$.get().length > 0);
+  const { height } = useWindowLayout();
   const accessActions = useAccessActions();
 
   function getContent(): ComponentProps<typeof EmptyState> {
@@ -67,6 +76,10 @@ export function LibraryPlaceholder({ browser, isCompact }: LibraryPlaceholderPro
 
   if (status === 'loading') {
     return <LoadingState />;
+  }
+  if (hasShelfItems && height < MIN_HEIGHT_WITH_SHELF) {
+    const { icon, title, action } = getContent();
+    return <Notice icon={icon} message={title} action={action} className="m-4" />;
   }
   return <EmptyState {...getContent()} isCompact={isCompact} />;
 }

@@ -12,7 +12,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { LibraryBrowser } from '@/systems/libraryBrowser';
 
 const MIN_COLUMN_COUNT = 3;
-const MIN_COLUMN_WIDTHS = { small: 88, compact: 110, medium: 120, expanded: 150 };
+const MIN_COLUMN_WIDTHS = { small: 84, compact: 110, medium: 120, expanded: 150 };
 /** Each cell carries half a gap on every side. */
 const LIST_PADDING = GUTTER - CELL_GAP / 2;
 
@@ -88,7 +88,7 @@ export function PhotoGrid({
           {isLimited && (
             <Notice
               icon={Images}
-              message="Frieze sees only the photos you allowed."
+              message="Frieze sees only these photos."
               action={accessActions.selectMore}
               className="mx-4 mt-1 mb-2"
             />
