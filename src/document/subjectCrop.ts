@@ -104,8 +104,8 @@ export function getFaceRegions(faceBoxes: Box[]): FaceRegions {
 }
 
 /**
- * Returns the automatic crop's center, for a `cropScale` of 1. In order of priority, the crop covers
- * the frame, holds the faces, keeps them off the dividers and holds the subject.
+ * Returns the automatic crop's center at the frame's `cropScale`. In order of priority, the crop
+ * covers the frame, holds the faces, keeps them off the dividers and holds the subject.
  */
 export function findCropCenter(
   frame: SubjectGeometry,

@@ -1,6 +1,5 @@
 import { getPhotoFrames } from '@/document/photoFrame';
 import type { Frame, PhotoFrame, Project } from '@/document/schema';
-import { refitCrop } from '@/document/subjectCrop';
 import type { FrameStyle, Template } from '@/layout/Template';
 
 const PLAIN_STYLE: FrameStyle = {
@@ -24,7 +23,7 @@ export function getCornerRadius(project: Project): number {
 
 export function setCornerRadius(project: Project, cornerRadius: number): Project {
   const frames = project.frames.map((frame) =>
-    canRoundCorners(project, frame) ? refitCrop({ ...frame, cornerRadius }) : frame
+    canRoundCorners(project, frame) ? { ...frame, cornerRadius } : frame
   );
   return { ...project, frames };
 }

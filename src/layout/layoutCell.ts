@@ -1,8 +1,8 @@
 import { getSlideHeight, SLIDE_WIDTH_PT, SLIDE_WIDTH_PX } from '@/document/formats';
 import { clampValue, EPSILON, type Rect } from '@/document/geometry';
 import type { LayoutCell, PhotoFrame, Project } from '@/document/schema';
-import { refitCrop } from '@/document/subjectCrop';
 import { shrinkToHoldBox } from '@/layout/faceFit';
+import { refitLayoutCrop } from '@/layout/layoutCrop';
 import { getFaceBounds } from '@/layout/layoutPhoto';
 import { convertToGeometry, insetRect } from '@/layout/rects';
 import type { Cell, Template } from '@/layout/Template';
@@ -97,5 +97,5 @@ export function positionInCell(frame: PhotoFrame, settings: CellSettings): Photo
   }
   const cellRect = snapToPixels(getCellRect(frame.layoutCell, settings));
   const rect = shrinkToHoldBox(cellRect, frame, frame.isCropManual ? null : getFaceBounds(frame));
-  return refitCrop({ ...frame, ...convertToGeometry(rect, frame.rotation) });
+  return refitLayoutCrop({ ...frame, ...convertToGeometry(rect, frame.rotation) });
 }

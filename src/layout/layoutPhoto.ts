@@ -1,4 +1,4 @@
-import { padFaceBox, uniteBoxes } from '@/document/faces';
+import { uniteBoxes } from '@/document/faces';
 import { clampValue } from '@/document/geometry';
 import type { Box, PhotoFrame } from '@/document/schema';
 import { type FaceRegions, getFaceRegions } from '@/document/subjectCrop';
@@ -21,7 +21,7 @@ export interface LayoutPhoto {
 }
 
 export function getFaceBounds(frame: PhotoFrame): Box | null {
-  return uniteBoxes(frame.faceBoxes.map(padFaceBox));
+  return uniteBoxes(getFaceRegions(frame.faceBoxes).paddedFaces);
 }
 
 /** Returns the faces with room for hair, or null when there is no face. */

@@ -2,7 +2,7 @@ import { EPSILON, type Rect } from '@/document/geometry';
 import { shrinkToHoldBox } from '@/layout/faceFit';
 import { getHeadBounds } from '@/layout/layoutPhoto';
 import { getCellBounds, resizeRect } from '@/layout/rects';
-import { getCellCost, getCoverCost } from '@/layout/search/costs';
+import { getCoverCost, getPositionCost } from '@/layout/search/costs';
 import { measureCell } from '@/layout/search/measureCell';
 import { getOverhangs, SLIVER_WIDTH } from '@/layout/search/slivers';
 import type { Cell, LayoutContext } from '@/layout/Template';
@@ -37,7 +37,7 @@ function narrowSpanningCell(cell: Cell, { slideHeight }: LayoutContext): Cell {
     const x = rect.x + ((rect.width - headRect.width) * step) / POSITION_STEP_COUNT;
     const moved = { ...cell, rect: { ...headRect, x } };
     const cost =
-      getCellCost(measureCell(moved), []) +
+      getPositionCost(measureCell(moved), []) +
       getCoverCost(moved, slideHeight) +
       OFF_CENTER_WEIGHT * Math.abs(x - headRect.x) +
       (ALIGNED_STEPS.includes(step) ? 0 : MISALIGNMENT_COST);

@@ -38,6 +38,14 @@ it('spans three slides with one photo whose face fits a covering crop', () => {
   expect(project.frames).toMatchObject([{ width: 3, height: 1.25 }]);
 });
 
+it('zooms a photo that spans three slides to move a face off a divider', () => {
+  const face = { x: 0.3, y: 0.3, w: 0.08, h: 0.12 };
+
+  const [frame] = getPhotoFrames(buildFromSources([addFaces(LANDSCAPE, [face])]));
+
+  expect(isCutByDivider(frame, face)).toBe(false);
+});
+
 describe('one close-up that no covering crop holds', () => {
   it('keeps the face inside its frame', () => {
     const [frame] = getPhotoFrames(buildFromSources([CLOSE_UP]));

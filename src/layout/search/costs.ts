@@ -19,7 +19,7 @@ const WEIGHTS = {
   dividedSubject: 0.5,
   dividedFace: 3,
   dividedFaceShare: 24,
-  coveredSubject: 3,
+  coveredSubject: 5,
   coveredFace: 12,
   weakCover: 4,
 };
@@ -101,12 +101,16 @@ function getOcclusionCost({ bounds, faces, subject }: MeasuredCell, upperBounds:
   );
 }
 
-/** Returns the cost, never negative, of drawing `measured` over `lowerCells`. */
-export function getCellCost(measured: MeasuredCell, lowerCells: MeasuredCell[]): number {
-  const { cell, bounds } = measured;
+/** Returns the cost, never negative, of the cell's size and aspect. */
+export function getShapeCost(cell: Cell): number {
+  return getCropCost(cell) + getReshapeCost(cell) + getSizeCost(cell);
+}
+
+/** Returns the cost, never negative, of what the dividers cut and what `measured` covers. */
+export function getPositionCost(measured: MeasuredCell, lowerCells: MeasuredCell[]): number {
   return lowerCells.reduce(
-    (cost, lowerCell) => cost + getOcclusionCost(lowerCell, bounds),
-    getCropCost(cell) + getReshapeCost(cell) + getSizeCost(cell) + getDividerCost(measured)
+    (cost, lowerCell) => cost + getOcclusionCost(lowerCell, measured.bounds),
+    getDividerCost(measured)
   );
 }
 

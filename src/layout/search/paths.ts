@@ -1,5 +1,5 @@
 import type { Block } from '@/layout/blocks/Block';
-import { getCellCost, getCoverCost, getStretchCost } from '@/layout/search/costs';
+import { getCoverCost, getPositionCost, getShapeCost, getStretchCost } from '@/layout/search/costs';
 import { type MeasuredCell, measureCell } from '@/layout/search/measureCell';
 import type { LayoutContext } from '@/layout/Template';
 
@@ -54,16 +54,14 @@ function evaluateStep(
   const { path, block } = step;
   const cells = block.createCells(path.right, right);
   const lastCells: MeasuredCell[] = [];
-  let cost = step.cost + (path.previous ? 0 : getCoverCost(cells[0], context.slideHeight));
-  for (const cell of cells) {
-    const measured = measureCell(cell);
-    cost += getCellCost(measured, path.lastCells.concat(lastCells));
-    if (cost >= costLimit) {
-      return null;
-    }
+  const coverCost = path.previous ? 0 : getCoverCost(cells[0], context.slideHeight);
+  let cost = cells.reduce((sum, cell) => sum + getShapeCost(cell), step.cost + coverCost);
+  for (let index = 0; index < cells.length && cost < costLimit; index += 1) {
+    const measured = measureCell(cells[index]);
+    cost += getPositionCost(measured, path.lastCells.concat(lastCells));
     lastCells.push(measured);
   }
-  return { right, cost, lastKind: block.kind, lastCells, previous: path };
+  return cost < costLimit ? { right, cost, lastKind: block.kind, lastCells, previous: path } : null;
 }
 
 /** `steps` are in ascending order of cost. Returns null when none can end at `right`. */
@@ -72,7 +70,11 @@ export function findCheapestPath(
   steps: Step[],
   right: number
 ): Path | null {
-  const count = Math.ceil(EVALUATION_BUDGET / context.photos.length);
+  // Every complete layout ends at the last edge, so that edge has a whole budget of its own.
+  const count =
+    right === context.slideCount
+      ? EVALUATION_BUDGET
+      : Math.ceil(EVALUATION_BUDGET / context.photos.length);
   let cheapest: Path | null = null;
   let costLimit = Number.POSITIVE_INFINITY;
   for (const step of selectCheapestSteps(steps, right, count)) {

@@ -25,7 +25,7 @@ const TWO_SLIDE_PATTERNS: Pattern[] = [
   [[0, 0.58, 1 / 3, 0.42], [1 / 3, 0.58, 1 / 3, 0.42], [2 / 3, 0.58, 1 / 3, 0.42]],
   [[0, 0, 1 / 3, 0.42], [1 / 3, 0, 1 / 3, 0.42], [2 / 3, 0, 1 / 3, 0.42]],
 ];
-const PATTERN_MAX_STRETCH = 1.7;
+const PATTERN_MAX_STRETCH = 2.4;
 const BARE_BACKDROP_COST = 2.5;
 /** For each photo of a plain grid, which is the fallback when every inset would cover a face. */
 const GRID_COST = 3;
@@ -54,7 +54,7 @@ function listBackdropBlocks(context: LayoutContext, photos: LayoutPhoto[]): Bloc
       })
     )
   );
-  const grids = listSlideBlocks(context, photos, PATTERN_MAX_STRETCH).map((block) => ({
+  const grids = listSlideBlocks(context, photos).map((block) => ({
     ...block,
     cost: block.cost + GRID_COST * block.photoCount,
   }));

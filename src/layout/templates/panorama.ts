@@ -11,8 +11,13 @@ import type { Cell, LayoutContext, Template } from '@/layout/Template';
 
 const MIN_PANORAMA_SLIDE_COUNT = 2;
 const MAX_PANORAMA_SLIDE_COUNT = 7;
-/** An earlier photo is preferred while its aspect is at least this share of the widest. */
-const SIMILAR_ASPECT_SHARE = 0.8;
+/** An earlier photo is preferred while its score is at least this share of the best. */
+const SIMILAR_SCORE_SHARE = 0.8;
+
+/** A wide photo suits the panorama, and one with faces suits it half as well. */
+function getPanoramaScore({ aspect, faceBounds }: LayoutPhoto): number {
+  return faceBounds ? aspect / 2 : aspect;
+}
 
 /** The full view is one more photo frame, which the photo limit may not allow. */
 function countFullViews(photoCount: number): number {
@@ -56,7 +61,7 @@ export const panorama: Template = {
   arrangePhotos(context) {
     const { photos, slideCount, slideHeight } = context;
     const widest = photos.reduce((best, other) =>
-      best.aspect >= other.aspect * SIMILAR_ASPECT_SHARE ? best : other
+      getPanoramaScore(best) >= getPanoramaScore(other) * SIMILAR_SCORE_SHARE ? best : other
     );
     const others = photos.filter((photo) => photo !== widest);
     const repeatedFrame = repeatFrame(
