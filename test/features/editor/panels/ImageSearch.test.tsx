@@ -1,6 +1,12 @@
 import { createProject } from '@test/builders';
 import { createFakeServices, type FakeServices } from '@test/fakes/FakeServices';
-import { pressButton, pressByRole, readStoredProject, renderEditor } from '@test/renderApp';
+import {
+  pressButton,
+  pressByRole,
+  readStoredProject,
+  renderEditor,
+  resizeWindow,
+} from '@test/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { ServiceError } from '@/services/ServiceError';
@@ -135,6 +141,16 @@ describe('Sticker panel', () => {
     await pressButton('Sticker');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('shows a failure as a row in a short window', async () => {
+    resizeWindow(320, 568);
+    services.searchClient.setErrorCode('offline');
+
+    await pressButton('Sticker');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'No connection' })).toBeNull();
   });
 });
 

@@ -13,8 +13,12 @@ import { SearchResults } from '@/features/editor/panels/search/SearchResults';
 import { SEARCH_KINDS } from '@/features/editor/panels/search/searchKinds';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useSystems } from '@/hooks/useSystems';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { SearchKind } from '@/services/SearchClient';
 import { MAX_QUERY_LENGTH } from '@/systems/searchSession';
+
+/** In a shorter window the suggestions scroll away with the results. */
+const MIN_TALL_WINDOW_HEIGHT = 780;
 
 interface ImageSearchProps {
   kind: SearchKind;
@@ -29,6 +33,7 @@ export function ImageSearch({ kind, onDownloaded }: ImageSearchProps): ReactNode
   const state = useValue(session.state$);
   const [text, setText] = useState('');
   const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isShort = useWindowLayout().height < MIN_TALL_WINDOW_HEIGHT || isKeyboardOpen;
   const { fieldLabel, suggestions } = SEARCH_KINDS[kind];
 
   useEffect(() => {
@@ -50,6 +55,19 @@ export function ImageSearch({ kind, onDownloaded }: ImageSearchProps): ReactNode
     Keyboard.dismiss();
     submitText(suggestion === text ? '' : suggestion);
   }
+
+  const suggestionRow = !isKeyboardOpen && (
+    <ScrollRow role="radiogroup" aria-label="Suggestions">
+      {suggestions.map((suggestion) => (
+        <Chip
+          key={suggestion}
+          label={suggestion}
+          isSelected={suggestion === text}
+          onPress={() => toggleSuggestion(suggestion)}
+        />
+      ))}
+    </ScrollRow>
+  );
 
   return (
     <>
@@ -82,22 +100,13 @@ export function ImageSearch({ kind, onDownloaded }: ImageSearchProps): ReactNode
         onChangeText={handleChangeText}
         onSubmitEditing={() => submitText(text)}
       />
-      {!isKeyboardOpen && (
-        <ScrollRow role="radiogroup" aria-label="Suggestions">
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              isSelected={suggestion === text}
-              onPress={() => toggleSuggestion(suggestion)}
-            />
-          ))}
-        </ScrollRow>
-      )}
+      {!isShort && suggestionRow}
       <View className="-mx-4 -mt-1 flex-1">
         <SearchResults
           kind={kind}
           state={state}
+          isShort={isShort}
+          leadingContent={isShort && suggestionRow}
           onRetry={session.refreshResults}
           onClear={() => submitText('')}
           onDownloaded={onDownloaded}

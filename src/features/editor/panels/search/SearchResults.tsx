@@ -1,14 +1,12 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
 import { ScrollRow } from '@/components/ScrollRow';
 import type { Size } from '@/document/geometry';
 import type { DownloadedImage } from '@/document/searchEdits';
 import { usePanelContentWidth } from '@/features/editor/panels/Panel';
 import { ResultTile } from '@/features/editor/panels/search/ResultTile';
-import { SearchFailureMessage } from '@/features/editor/panels/search/SearchFailureMessage';
+import { SearchMessage } from '@/features/editor/panels/search/SearchMessage';
 import { SectionLabel } from '@/features/editor/panels/search/SectionLabel';
 import { SkeletonGrid } from '@/features/editor/panels/search/SkeletonGrid';
 import { SEARCH_KINDS } from '@/features/editor/panels/search/searchKinds';
@@ -23,15 +21,19 @@ const LIST_PADDING = 16 - CELL_PADDING;
 interface SearchResultsProps {
   kind: SearchKind;
   state: SearchState;
+  /** True when there is room for a message only as a row. */
+  isShort: boolean;
+  /** Scrolls with the results. */
+  leadingContent: ReactNode;
   onRetry(): void;
   onClear(): void;
   onDownloaded(image: DownloadedImage): void;
 }
 
 function computeGrid(kind: SearchKind, width: number): { columnCount: number; cellSize: Size } {
-  const { minCellWidth, tileAspectRatio } = SEARCH_KINDS[kind];
+  const { preferredCellWidth, tileAspectRatio } = SEARCH_KINDS[kind];
   const gridWidth = width + 2 * CELL_PADDING;
-  const columnCount = Math.max(Math.floor(gridWidth / minCellWidth), 1);
+  const columnCount = Math.max(Math.round(gridWidth / preferredCellWidth), 1);
   const cellWidth = gridWidth / columnCount;
   const tileHeight = Math.round((cellWidth - 2 * CELL_PADDING) / tileAspectRatio);
   return { columnCount, cellSize: { width: cellWidth, height: tileHeight + 2 * CELL_PADDING } };
@@ -40,11 +42,14 @@ function computeGrid(kind: SearchKind, width: number): { columnCount: number; ce
 /** The grid of results, or the state that replaces it. After a failure it offers the recents. */
 export function SearchResults({
   kind,
-  state: { query, isLoading, failure, results, recents },
+  state,
+  isShort,
+  leadingContent,
   onRetry,
   onClear,
   onDownloaded,
 }: SearchResultsProps): ReactNode {
+  const { query, isLoading, failure, results, recents } = state;
   const { pendingId, chooseResult } = useResultDownload(kind, onDownloaded);
   const listRef = useRef<LegendListRef>(null);
   const width = usePanelContentWidth();
@@ -53,6 +58,8 @@ export function SearchResults({
   const isRecentGrid = hasRecents && failure !== null && results.length === 0;
   const hasRecentRow = hasRecents && query === DEFAULT_QUERY && !isRecentGrid;
   const gridResults = isRecentGrid ? recents : results;
+  const hasMessage = failure !== null || (!isLoading && results.length === 0);
+  const hasSkeleton = isLoading || failure === 'timeout';
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: new content starts at the top.
   useEffect(() => {
@@ -71,27 +78,15 @@ export function SearchResults({
     );
   }
 
-  if (gridResults.length === 0 && !isLoading && failure !== 'timeout') {
-    return failure ? (
-      <SearchFailureMessage kind={kind} failure={failure} isRow={false} onRetry={onRetry} />
-    ) : (
-      <EmptyState
-        isCompact
-        icon={SearchX}
-        title={SEARCH_KINDS[kind].emptyTitle}
-        message={`Nothing matches “${query}”. Try another word.`}
-        action={{ label: 'Show featured', onPress: onClear }}
-      />
-    );
+  const messageProps = { kind, state, onRetry, onClear };
+  if (gridResults.length === 0 && !hasSkeleton && !isShort) {
+    return <SearchMessage {...messageProps} />;
   }
 
   const header = (
     <View style={{ paddingHorizontal: CELL_PADDING }}>
-      {failure && (
-        <View className="py-1">
-          <SearchFailureMessage isRow kind={kind} failure={failure} onRetry={onRetry} />
-        </View>
-      )}
+      {leadingContent}
+      {hasMessage && <SearchMessage isRow {...messageProps} />}
       {(isRecentGrid || hasRecentRow) && <SectionLabel label="Recent" />}
       {hasRecentRow && (
         <>
@@ -124,7 +119,9 @@ export function SearchResults({
         <TileCell size={cellSize}>{renderTile(item, isRecentGrid)}</TileCell>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={<SkeletonGrid columnCount={columnCount} cellSize={cellSize} />}
+      ListEmptyComponent={
+        hasSkeleton ? <SkeletonGrid columnCount={columnCount} cellSize={cellSize} /> : null
+      }
       maintainVisibleContentPosition={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -8,7 +8,7 @@ interface SearchKindSettings {
   offlineMessage: string;
   suggestions: string[];
   /** In points, including the gap between tiles. */
-  minCellWidth: number;
+  preferredCellWidth: number;
   tileAspectRatio: number;
 }
 
@@ -32,7 +32,7 @@ export const SEARCH_KINDS: Record<SearchKind, SearchKindSettings> = {
       'Coffee',
       'Flowers',
     ],
-    minCellWidth: 88,
+    preferredCellWidth: 84,
     tileAspectRatio: 1,
   },
   background: {
@@ -51,7 +51,7 @@ export const SEARCH_KINDS: Record<SearchKind, SearchKindSettings> = {
       'Nature',
       'Dark',
     ],
-    minCellWidth: 96,
+    preferredCellWidth: 116,
     tileAspectRatio: 1.5,
   },
 };
