@@ -91,12 +91,11 @@ describe('the form', () => {
 
 it('adds the error of a crashed screen to the mail', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const configuration = {
-    ...FAKE_CONFIGURATION,
-    get termsUrl(): string {
+  const configuration = Object.defineProperty({ ...FAKE_CONFIGURATION }, 'termsUrl', {
+    get() {
       throw new TypeError('termsUrl is unreadable');
     },
-  };
+  });
   services = await openFromSettings('Privacy', { ...createFakeServices(), configuration });
   await pressButton('Report a problem');
   typeMessage(MESSAGE);
