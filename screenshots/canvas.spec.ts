@@ -3,7 +3,14 @@ import { createSampleProject } from '@test/sampleProject';
 import { changeFormat } from '@/document/formatEdits';
 import { addVectors } from '@/document/vectors';
 import { getButton, openProject } from '../e2e/support/app';
-import { doubleTapFrame, doubleTapPoint, getFramePoint, selectFrame } from '../e2e/support/canvas';
+import {
+  doubleTapFrame,
+  doubleTapPoint,
+  getFingerPair,
+  getFramePoint,
+  getRotateHandlePoint,
+  selectFrame,
+} from '../e2e/support/canvas';
 import { dragFingers, startTouch } from '../e2e/support/touch';
 import { defineScreenshotFlow } from './support/captureScreen';
 
@@ -26,9 +33,7 @@ defineScreenshotFlow('canvas selection and crop', { isMain: true }, async (page,
   await captureScreen('canvas-selection');
   await getButton(page, 'Crop').click();
   const center = await getFramePoint(page, 'bridge');
-  const getFingers = (radius: number) =>
-    [-radius, radius].map((x) => addVectors(center, { x, y: 0 }));
-  await dragFingers(page, getFingers(40), getFingers(60));
+  await dragFingers(page, getFingerPair(center, 40), getFingerPair(center, 60));
   await captureScreen('canvas-crop');
 });
 
@@ -41,16 +46,16 @@ defineScreenshotFlow('canvas gestures', { isMain: false }, async (page, captureS
   await captureScreen('canvas-snap-guides');
   await move.cancelTouch();
 
-  const handle = addVectors(await getFramePoint(page, 'title', { x: 0.5, y: 1 }), { x: 0, y: 34 });
+  const handle = await getRotateHandlePoint(page, 'title');
   const rotation = await startTouch(page, [handle]);
   await rotation.moveFingers([addVectors(handle, { x: 22, y: 0 })]);
   await captureScreen('canvas-rotation');
   await rotation.cancelTouch();
 
-  const getFingers = (radius: number) => [250 - radius, 250 + radius].map((x) => ({ x, y: 480 }));
-  await dragFingers(page, getFingers(40), getFingers(70));
+  const background = { x: 250, y: 480 };
+  await dragFingers(page, getFingerPair(background, 40), getFingerPair(background, 70));
   await captureScreen('canvas-zoomed-in');
-  await dragFingers(page, getFingers(120), getFingers(10));
+  await dragFingers(page, getFingerPair(background, 120), getFingerPair(background, 10));
   await captureScreen('canvas-whole-strip');
   await doubleTapPoint(page, { x: 150, y: 200 });
   await selectFrame(page, 'bridge');

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Point, Rect } from '@/document/geometry';
+import { type Point, type Rect, rotateVector } from '@/document/geometry';
+import { addVectors } from '@/document/vectors';
+import { ROTATE_HANDLE_OFFSET } from '@/features/editor/canvas/gestures/handles';
 
 const STILL_FRAME_COUNT = 4;
 
@@ -64,4 +66,15 @@ export async function doubleTapPoint(page: Page, point: Point): Promise<void> {
 
 export async function doubleTapFrame(page: Page, frameId: string, fraction?: Point): Promise<void> {
   await doubleTapPoint(page, await getFramePoint(page, frameId, fraction));
+}
+
+/** Returns two finger positions on opposite sides of `center`. */
+export function getFingerPair(center: Point, radius: number, degrees = 0): Point[] {
+  return [-radius, radius].map((x) => addVectors(center, rotateVector({ x, y: 0 }, degrees)));
+}
+
+/** The frame must be selected and unrotated. */
+export async function getRotateHandlePoint(page: Page, frameId: string): Promise<Point> {
+  const bottomCenter = await getFramePoint(page, frameId, { x: 0.5, y: 1 });
+  return addVectors(bottomCenter, { x: 0, y: ROTATE_HANDLE_OFFSET });
 }

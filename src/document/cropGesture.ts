@@ -26,11 +26,20 @@ export function getUncroppedFrame(frame: PhotoFrame): PhotoFrame {
   return { ...frame, ...center, ...photoSize, ...crop, ...style };
 }
 
+/** Zooms about the frame's center. */
+export function setCropScale(frame: PhotoFrame, scale: number): PhotoFrame {
+  'worklet';
+  return clampCrop({
+    ...frame,
+    cropScale: clampValue(scale, 1, MAX_CROP_SCALE),
+    isCropManual: true,
+  });
+}
+
 /** Pans and zooms the photo with the pointers, as far as it still covers its frame. */
 export function dragCrop(frame: PhotoFrame, drag: Drag): PhotoFrame {
   'worklet';
-  const cropScale = clampValue(frame.cropScale * getDragScale(drag), 1, MAX_CROP_SCALE);
-  const zoomed = { ...frame, cropScale, isCropManual: true };
+  const zoomed = setCropScale(frame, frame.cropScale * getDragScale(drag));
   const startOffset = getFocalOffset(frame, getCentroid(drag.from));
   const endOffset = getFocalOffset(zoomed, getCentroid(drag.to));
   return clampCrop({

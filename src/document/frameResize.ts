@@ -1,4 +1,3 @@
-import { SLIDE_WIDTH_PT } from '@/document/formats';
 import {
   MAX_FRAME_SIZE,
   scaleFrameWithinLimits,
@@ -16,8 +15,8 @@ import { addVectors, getDistance, scaleVector, subtractVectors } from '@/documen
 /** A corner or an edge, as -1, 0 or 1 along each of the frame's axes: top left is (-1, -1). */
 export type ResizeHandle = Point;
 
-/** A worklet that returns the height of wrapped text, in slide widths. */
-export type MeasureTextHeight = (frame: TextFrame) => number;
+/** A worklet that lays out text. Its results are in slide widths. */
+export type MeasureText = (frame: TextFrame) => { height: number; longestWordWidth: number };
 
 const AXES: Axis[] = ['x', 'y'];
 /** A handle snaps only to lines that it crosses at 30° or more; others would make it jump. */
@@ -40,12 +39,13 @@ function setSideLength(
   frame: Frame,
   handle: ResizeHandle,
   length: number,
-  measureTextHeight: MeasureTextHeight
+  measureText: MeasureText
 ): Frame {
   'worklet';
   if (frame.kind === 'text') {
-    const width = clampValue(length, frame.sizePt / SLIDE_WIDTH_PT, MAX_FRAME_SIZE);
-    return { ...frame, width, height: measureTextHeight({ ...frame, width }) };
+    const minWidth = Math.min(frame.width, measureText(frame).longestWordWidth);
+    const width = clampValue(length, minWidth, MAX_FRAME_SIZE);
+    return { ...frame, width, height: measureText({ ...frame, width }).height };
   }
   const side = handle.x === 0 ? 'height' : 'width';
   const resized = { ...frame, [side]: clampValue(length, MIN_FRAME_SIZE, MAX_FRAME_SIZE) };
@@ -71,7 +71,7 @@ export function resizeFrame(
   handle: ResizeHandle,
   offset: Point,
   snap: SnapSettings,
-  measureTextHeight: MeasureTextHeight
+  measureText: MeasureText
 ): TransformResult {
   'worklet';
   const oppositeHandle = scaleVector(handle, -1);
@@ -88,7 +88,7 @@ export function resizeFrame(
   const length = draggedLength + getSnapTravel(draggedPoint, direction, snapAxes, snap);
   const resized = isCornerHandle(handle)
     ? scaleFrameWithinLimits(frame, length / startLength)
-    : setSideLength(frame, handle, length, measureTextHeight);
+    : setSideLength(frame, handle, length, measureText);
 
   // A side handle fixes the opposite top corner, so that re-wrapped text grows downward.
   const fixedHandle = handle.y === 0 ? { x: -handle.x, y: -1 } : oppositeHandle;

@@ -9,6 +9,7 @@ import { SelectionOutline } from '@/features/editor/canvas/overlays/SelectionOut
 import { SlideDividers } from '@/features/editor/canvas/overlays/SlideDividers';
 import { SnapGuides } from '@/features/editor/canvas/overlays/SnapGuides';
 import { StorySafeZones } from '@/features/editor/canvas/overlays/StorySafeZones';
+import { useCanvasMode } from '@/features/editor/canvas/useCanvasMode';
 import type { LiveSelection } from '@/features/editor/canvas/useLiveSelection';
 import type { BoardLayout, Viewport } from '@/features/editor/canvas/viewport/coordinates';
 import { useEditor } from '@/features/editor/useEditor';
@@ -32,10 +33,10 @@ export const BoardSurface = memo(function BoardSurface({
   resources,
   selection,
 }: BoardSurfaceProps): ReactNode {
-  const { project$, placeholderFrame$, mode$, liveAdjustment } = useEditor();
+  const { project$, placeholderFrame$, liveAdjustment } = useEditor();
   const project = useValue(project$);
   const placeholderFrame = useValue(placeholderFrame$);
-  const mode = useValue(mode$);
+  const mode = useCanvasMode();
   const colors = useThemeColors();
   const transform = useDerivedValue(() => {
     const { x, y, scale } = viewport.get();
@@ -67,7 +68,7 @@ export const BoardSurface = memo(function BoardSurface({
         <SlideDividers {...overlayProps} />
       </Group>
       <SnapGuides {...overlayProps} />
-      {selection && (
+      {selection && mode !== 'style' && (
         <SelectionOutline
           key={selection.id}
           {...overlayProps}

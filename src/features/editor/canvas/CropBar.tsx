@@ -1,19 +1,22 @@
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TrianglesCenterlineDashedVertical from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
 import { mirrorFrame, updateFrame } from '@/document/frameEdits';
 import { cropToSubject } from '@/document/subjectCrop';
+import { CropZoomSlider } from '@/features/editor/canvas/CropZoomSlider';
 import { DockBar } from '@/features/editor/toolbar/DockBar';
 import { ToolButton } from '@/features/editor/toolbar/ToolButton';
 import { useEditor, useSelectedFrame } from '@/features/editor/useEditor';
+import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
 
 /** Replaces the toolbar in crop mode. Every change is a preview until Done. */
 export function CropBar(): ReactNode {
   const { mode$, previewEdit, commitPreview, cancelPreview } = useEditor();
   const frame = useSelectedFrame();
+  const { isToolbarFloating, dockRowCount } = useEditorMetrics();
+  const isSliderInline = isToolbarFloating || dockRowCount === 0;
   if (frame?.kind !== 'photo') {
     return null;
   }
@@ -30,23 +33,25 @@ export function CropBar(): ReactNode {
 
   return (
     <>
-      <View
-        pointerEvents="none"
-        className="mb-3 self-center rounded-full bg-surface-raised px-3.5 py-1.5"
-      >
-        <Text variant="caption" isMuted maxFontSizeMultiplier={1.3}>
-          Drag to move, pinch to zoom
-        </Text>
-      </View>
+      {!isSliderInline && (
+        <View className="mx-4 mb-3 rounded-full border border-hairline bg-surface-raised px-4">
+          <CropZoomSlider frame={frame} />
+        </View>
+      )}
       <DockBar
         label="Crop"
-        className="justify-between gap-5 px-3"
+        className="justify-between gap-3 px-2.5"
         onAccessibilityEscape={cancelCrop}
       >
         <Button label="Cancel" variant="secondary" size="small" onPress={cancelCrop} />
+        {isSliderInline && (
+          <View className="w-64 shrink">
+            <CropZoomSlider frame={frame} />
+          </View>
+        )}
         <View className="flex-row gap-2">
           <ToolButton
-            icon={FlipHorizontal2}
+            icon={TrianglesCenterlineDashedVertical}
             label="Mirror"
             onPress={() => previewEdit((project) => mirrorFrame(project, frame))}
           />

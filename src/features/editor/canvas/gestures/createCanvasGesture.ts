@@ -4,71 +4,14 @@ import {
   type PanGesture,
   State,
 } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '@/document/geometry';
-import type { Frame } from '@/document/schema';
-import type { Tap } from '@/features/editor/canvas/gestures/createTapHandler';
 import {
-  type GestureFeedback,
-  getGestureFeedback,
-  hasNewSnap,
-} from '@/features/editor/canvas/gestures/gestureFeedback';
-import {
-  type GestureContext,
-  getAutoScrollDirection,
-  moveSession,
-  startSession,
-  type TouchSession,
-  transformFrame,
-} from '@/features/editor/canvas/gestures/touchSession';
-import type { LiveSelection } from '@/features/editor/canvas/useLiveSelection';
-import { convertToCanvasPoint, type Viewport } from '@/features/editor/canvas/viewport/coordinates';
-import { dragViewport } from '@/features/editor/canvas/viewport/navigation';
-import {
-  type AnimatedViewport,
-  releaseViewport,
-  startAutoScroll,
-  stopScrolling,
-} from '@/features/editor/canvas/viewport/viewportAnimations';
-
-/** A pointer that has rested this long before release gives no momentum. */
-const FLING_TIMEOUT_MS = 120;
-const ZERO_VELOCITY = { x: 0, y: 0 };
-
-/** Copied to the UI thread, so it holds no store. The `on` callbacks run on the React thread. */
-export interface CanvasGestureOptions extends GestureContext, AnimatedViewport {
-  session: SharedValue<TouchSession | null>;
-  feedback: SharedValue<GestureFeedback | null>;
-  selection: LiveSelection | null;
-  onTap(tap: Tap): void;
-  onDragStart(): void;
-  onSnap(): void;
-  onFrameChange(frame: Frame): void;
-  onViewportChange(viewport: Viewport): void;
-}
-
-/** Moves the selected frame to where the pointers are now, in the current view. */
-export function updateLiveFrame(options: CanvasGestureOptions): void {
-  'worklet';
-  const session = options.session.get();
-  if (!session?.isDragging || session.operation.kind === 'navigate') {
-    return;
-  }
-  // Android Back, or another finger on a control, can end the selection or crop in mid-gesture.
-  const { startFrame, operation } = session;
-  const isModeCurrent = (operation.kind === 'crop') === (options.mode === 'crop');
-  if (!startFrame || startFrame.id !== options.selection?.id || !isModeCurrent) {
-    return;
-  }
-  const result = transformFrame(session, startFrame, options.viewport.get(), options);
-  const feedback = getGestureFeedback(session, result);
-  if (hasNewSnap(options.feedback.get(), feedback)) {
-    scheduleOnRN(options.onSnap);
-  }
-  options.selection.frame.set(result.frame);
-  options.feedback.set(feedback);
-}
+  type CanvasGestureOptions,
+  cancelTouch,
+  changePointers,
+  finishTouch,
+  movePointers,
+} from '@/features/editor/canvas/gestures/touchHandlers';
 
 /** A third pointer is ignored. */
 function getPoints(touches: GestureTouchEvent['allTouches']): Point[] {
@@ -76,82 +19,9 @@ function getPoints(touches: GestureTouchEvent['allTouches']): Point[] {
   return touches.slice(0, 2).map(({ x, y }) => ({ x, y }));
 }
 
-function changePointers(options: CanvasGestureOptions, points: Point[]): void {
-  'worklet';
-  if (points.length > 0) {
-    stopScrolling(options);
-    const frame = options.selection?.frame.get() ?? null;
-    options.session.set(
-      startSession(options.session.get(), points, options.viewport.get(), frame, options)
-    );
-  }
-}
-
-function movePointers(options: CanvasGestureOptions, points: Point[]): void {
-  'worklet';
-  const { layout, viewport } = options;
-  const previous = options.session.get();
-  if (previous?.points.length !== points.length) {
-    return;
-  }
-  const session = moveSession(previous, points, viewport.get(), Date.now());
-  options.session.set(session);
-  if (previous.isTap && session.isDragging) {
-    scheduleOnRN(options.onDragStart);
-  }
-  if (session.isDragging && session.operation.kind === 'navigate') {
-    const drag = { from: session.startPoints, to: points };
-    options.motion.set('held');
-    viewport.set(dragViewport(session.startViewport, drag, layout));
-    return;
-  }
-  updateLiveFrame(options);
-  const direction = getAutoScrollDirection(session, layout);
-  if (direction === 0) {
-    stopScrolling(options);
-  } else if (direction !== getAutoScrollDirection(previous, layout)) {
-    startAutoScroll(options, direction, layout);
-  }
-}
-
-function endSession(options: CanvasGestureOptions, velocity: Point): void {
-  'worklet';
-  options.session.set(null);
-  options.feedback.set(null);
-  if (options.motion.get() !== 'settled') {
-    scheduleOnRN(options.onViewportChange, releaseViewport(options, velocity, options.layout));
-  }
-}
-
-function cancelTouch(options: CanvasGestureOptions): void {
-  'worklet';
-  if (options.session.get()) {
-    options.selection?.frame.set(options.selection.storedFrame);
-    endSession(options, ZERO_VELOCITY);
-  }
-}
-
-function finishTouch(options: CanvasGestureOptions, velocity: Point): void {
-  'worklet';
-  const session = options.session.get();
-  if (!session) {
-    return;
-  }
-  const editedFrame = options.feedback.get() && options.selection?.frame.get();
-  const isFling =
-    session.operation.kind === 'navigate' && Date.now() - session.lastMoveTime < FLING_TIMEOUT_MS;
-  endSession(options, isFling ? velocity : ZERO_VELOCITY);
-  if (editedFrame) {
-    scheduleOnRN(options.onFrameChange, editedFrame);
-  } else if (session.isTap && session.operation.kind !== 'rotate' && options.mode !== 'crop') {
-    const point = convertToCanvasPoint(session.startViewport, session.points[0]);
-    scheduleOnRN(options.onTap, { point, scale: session.startViewport.scale });
-  }
-}
-
 /**
  * One recognizer serves every canvas gesture, so that a touch can pass from one finger to two and
- * back as a single edit. It reads the raw pointers, and takes only the velocity from the pan.
+ * back as a single edit. It reads the raw pointers; the pan supplies the release velocity.
  */
 export function createCanvasGesture(options: CanvasGestureOptions): PanGesture {
   return Gesture.Pan()

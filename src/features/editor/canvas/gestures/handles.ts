@@ -7,7 +7,7 @@ import { getDistance } from '@/document/vectors';
 // Every length here is in board points, including the geometry of `boardFrame`.
 
 export const TOUCH_TARGET_SIZE = 44;
-const ROTATE_HANDLE_OFFSET = 34;
+export const ROTATE_HANDLE_OFFSET = 34;
 /** The least distance from a sliding handle to the edge of the free area. */
 const HANDLE_INSET = 16;
 /** A shorter edge has no room for a handle between its corners. */

@@ -1,5 +1,5 @@
 import { dragCrop } from '@/document/cropGesture';
-import { type MeasureTextHeight, type ResizeHandle, resizeFrame } from '@/document/frameResize';
+import { type MeasureText, type ResizeHandle, resizeFrame } from '@/document/frameResize';
 import {
   moveFrame,
   pinchFrame,
@@ -12,7 +12,7 @@ import type { Frame } from '@/document/schema';
 import type { SnapSettings } from '@/document/snapping';
 import { type Drag, getCentroid, getDragOffset } from '@/document/vectors';
 import { findHandleAt, TOUCH_TARGET_SIZE } from '@/features/editor/canvas/gestures/handles';
-import type { EditorMode } from '@/systems/editor';
+import type { CanvasMode } from '@/features/editor/canvas/useCanvasMode';
 
 /** What the pointers that are down do when they move. */
 export type Operation =
@@ -23,7 +23,7 @@ export type Operation =
 export function chooseOperation(
   points: Point[],
   boardFrame: Frame | null,
-  mode: EditorMode,
+  mode: CanvasMode,
   freeSize: Size
 ): Operation {
   'worklet';
@@ -40,7 +40,7 @@ export function chooseOperation(
     const isNarrow = getFrameBounds(boardFrame).width < freeSize.width;
     return { kind: isOnFrame && isNarrow ? 'pinch' : 'navigate' };
   }
-  const handle = findHandleAt(boardFrame, points[0], freeSize);
+  const handle = mode === 'arrange' && findHandleAt(boardFrame, points[0], freeSize);
   if (handle) {
     return handle === 'rotate' ? { kind: 'rotate' } : { kind: 'resize', handle };
   }
@@ -53,14 +53,14 @@ export function applyOperation(
   frame: Frame,
   drag: Drag,
   snap: SnapSettings,
-  measureTextHeight: MeasureTextHeight
+  measureText: MeasureText
 ): TransformResult {
   'worklet';
   switch (operation.kind) {
     case 'move':
       return moveFrame(frame, getDragOffset(drag), snap);
     case 'resize':
-      return resizeFrame(frame, operation.handle, getDragOffset(drag), snap, measureTextHeight);
+      return resizeFrame(frame, operation.handle, getDragOffset(drag), snap, measureText);
     case 'rotate':
       return { frame: rotateFrame(frame, drag, snap.threshold), guides: [] };
     case 'pinch':

@@ -1,4 +1,4 @@
-import type { MeasureTextHeight } from '@/document/frameResize';
+import type { MeasureText } from '@/document/frameResize';
 import { keepFrameReachable, type TransformResult } from '@/document/frameTransforms';
 import { intersectRects, type Point, type Rect } from '@/document/geometry';
 import type { Frame } from '@/document/schema';
@@ -8,6 +8,7 @@ import {
   chooseOperation,
   type Operation,
 } from '@/features/editor/canvas/gestures/operations';
+import type { CanvasMode } from '@/features/editor/canvas/useCanvasMode';
 import {
   type BoardLayout,
   convertToBoardRect,
@@ -15,19 +16,20 @@ import {
   getVisibleRect,
   type Viewport,
 } from '@/features/editor/canvas/viewport/coordinates';
-import type { EditorMode } from '@/systems/editor';
 
 /** In points. */
 const DRAG_THRESHOLD = 6;
 const SNAP_DISTANCE = 8;
 const AUTO_SCROLL_ZONE_WIDTH = 28;
+/** Two fingers that pan also change the scale by up to this share. */
+const PAN_SCALE_TOLERANCE = 0.15;
 
 export interface GestureContext {
   layout: BoardLayout;
-  mode: EditorMode;
+  mode: CanvasMode;
   /** The slides and the bounds of the unselected frames. */
   snapTargets: Rect[];
-  measureTextHeight: MeasureTextHeight;
+  measureText: MeasureText;
 }
 
 /** One touch, from the first pointer down to the last pointer up. Points are in board points. */
@@ -40,7 +42,13 @@ export interface TouchSession {
   startFrame: Frame | null;
   isDragging: boolean;
   isTap: boolean;
+  /** A release soon after this time gives momentum. */
   lastMoveTime: number;
+}
+
+function hasZoomed({ startViewport }: TouchSession, viewport: Viewport): boolean {
+  'worklet';
+  return Math.abs(viewport.scale / startViewport.scale - 1) > PAN_SCALE_TOLERANCE;
 }
 
 /** Starts a session, or continues `previous` with another number of pointers. */
@@ -66,7 +74,7 @@ export function startSession(
     startFrame: frame,
     isDragging: false,
     isTap: previous === null && points.length === 1,
-    lastMoveTime: previous?.lastMoveTime ?? 0,
+    lastMoveTime: previous && !hasZoomed(previous, viewport) ? previous.lastMoveTime : 0,
   };
 }
 
@@ -100,7 +108,7 @@ export function transformFrame(
   session: TouchSession,
   startFrame: Frame,
   viewport: Viewport,
-  { layout, snapTargets, measureTextHeight }: GestureContext
+  { layout, snapTargets, measureText }: GestureContext
 ): TransformResult {
   'worklet';
   const drag = {
@@ -112,7 +120,7 @@ export function transformFrame(
     targets: snapTargets.filter((target) => intersectRects(target, visibleRect)),
     threshold: SNAP_DISTANCE / viewport.scale,
   };
-  const result = applyOperation(session.operation, startFrame, drag, snap, measureTextHeight);
+  const result = applyOperation(session.operation, startFrame, drag, snap, measureText);
   const frame =
     session.operation.kind === 'crop'
       ? result.frame

@@ -2,16 +2,18 @@ import { useValue } from '@legendapp/state/react';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { updateFrame } from '@/document/frameEdits';
-import type { Frame, TextFrame } from '@/document/schema';
+import type { MeasureText } from '@/document/frameResize';
+import type { Frame } from '@/document/schema';
 import { getSnapTargets } from '@/document/snapping';
+import { createCanvasGesture } from '@/features/editor/canvas/gestures/createCanvasGesture';
+import type { GestureFeedback } from '@/features/editor/canvas/gestures/gestureFeedback';
 import {
   type CanvasGestureOptions,
-  createCanvasGesture,
   updateLiveFrame,
-} from '@/features/editor/canvas/gestures/createCanvasGesture';
-import type { GestureFeedback } from '@/features/editor/canvas/gestures/gestureFeedback';
+} from '@/features/editor/canvas/gestures/touchHandlers';
 import type { TouchSession } from '@/features/editor/canvas/gestures/touchSession';
 import { useCanvasTaps } from '@/features/editor/canvas/gestures/useCanvasTaps';
+import { useCanvasMode } from '@/features/editor/canvas/useCanvasMode';
 import type { LiveSelection } from '@/features/editor/canvas/useLiveSelection';
 import type { ViewportController } from '@/features/editor/canvas/viewport/useViewportController';
 import { useEditor } from '@/features/editor/useEditor';
@@ -32,7 +34,7 @@ export function useCanvasGesture(
   const { viewport, motion, layout, commitViewport } = controller;
   const { fonts } = resources;
   const editor = useEditor();
-  const mode = useValue(editor.mode$);
+  const mode = useCanvasMode();
   const feedback = useSharedValue<GestureFeedback | null>(null);
 
   function commitFrame(frame: Frame): void {
@@ -41,10 +43,12 @@ export function useCanvasGesture(
     submitEdit((project) => updateFrame(project, frame));
   }
 
-  function measureTextHeight(frame: TextFrame): number {
+  const measureWithFonts: MeasureText = (frame) => {
     'worklet';
-    return fonts ? measureText(frame, fonts).height : frame.height;
-  }
+    return fonts
+      ? measureText(frame, fonts)
+      : { height: frame.height, longestWordWidth: frame.width };
+  };
 
   const options: CanvasGestureOptions = {
     viewport,
@@ -55,7 +59,7 @@ export function useCanvasGesture(
     feedback,
     session: useSharedValue<TouchSession | null>(null),
     snapTargets: getSnapTargets(useValue(editor.project$), selection?.id),
-    measureTextHeight,
+    measureText: measureWithFonts,
     ...useCanvasTaps(controller, resources),
     onSnap: playSelectionHaptic,
     onFrameChange: commitFrame,

@@ -1,10 +1,10 @@
-import { createPicture, Picture, type SkCanvas } from '@shopify/react-native-skia';
+import { Picture, type SkCanvas } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import { getUncroppedFrame } from '@/document/cropGesture';
 import type { Frame, PhotoFrame } from '@/document/schema';
 import { drawImageFrame } from '@/rendering/drawImageFrame';
-import { createPaint } from '@/rendering/drawing';
+import { createPaint, recordPicture } from '@/rendering/drawing';
 import type { Bitmap } from '@/rendering/sceneTypes';
 
 const SCRIM_OPACITY = 0.64;
@@ -35,7 +35,7 @@ function drawOverScrim(
 export function CropPreview({ liveFrame, bitmaps, scrimColor }: CropPreviewProps): ReactNode {
   const picture = useDerivedValue(() => {
     const frame = liveFrame.get();
-    return createPicture((canvas) => {
+    return recordPicture((canvas) => {
       if (frame.kind === 'photo') {
         drawOverScrim(canvas, getUncroppedFrame(frame), bitmaps, scrimColor);
         drawOverScrim(canvas, frame, bitmaps, scrimColor);

@@ -26,7 +26,7 @@ function fitFocus(slideIndex: number, { layout, focus, selectionBounds }: Framin
     return fitSlide(slideIndex, layout);
   }
   if (focus === 'crop') {
-    return fitCrop(selectionBounds, layout);
+    return fitCrop(slideIndex, selectionBounds, layout);
   }
   return focus === 'text'
     ? fitText(slideIndex, selectionBounds, layout)

@@ -20,6 +20,8 @@ const NEXT_SLIDE_SHARE = 0.11;
 const LEGIBLE_TEXT_SCALE = 220;
 /** The share of the content area that a focused frame takes at most. */
 const FOCUS_SHARE = 0.84;
+/** Of a wider frame, crop mode shows the part around the visible slide. */
+const MAX_CROP_SLIDE_COUNT = 6;
 
 function getSlideScale(layout: BoardLayout): number {
   const { width: slideCount, height } = layout.canvasSize;
@@ -49,9 +51,11 @@ export function fitCanvas(layout: BoardLayout): Viewport {
 }
 
 /** Centers a frame with room around it for the rest of its photo. */
-export function fitCrop(bounds: Rect, layout: BoardLayout): Viewport {
-  const scale = Math.min(getContainScale(bounds, layout) * FOCUS_SHARE, MAX_SCALE);
-  return centerRect(bounds, scale, layout);
+export function fitCrop(slideIndex: number, bounds: Rect, layout: BoardLayout): Viewport {
+  const width = Math.min(bounds.width, MAX_CROP_SLIDE_COUNT);
+  const x = clampValue(slideIndex + 0.5 - width / 2, bounds.x, bounds.x + bounds.width - width);
+  const rect = { ...bounds, x, width };
+  return centerRect(rect, Math.min(getContainScale(rect, layout) * FOCUS_SHARE, MAX_SCALE), layout);
 }
 
 /** Returns the shortest shift that puts a span inside its area, or over it if it is longer. */

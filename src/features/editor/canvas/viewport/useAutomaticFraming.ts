@@ -39,11 +39,13 @@ function getFocus({ mode$, activePanel$ }: Editor): Focus {
 export function useAutomaticFraming(controller: ViewportController): void {
   const { layout, restViewport, animateViewport } = controller;
   const editor = useEditor();
+  const placeholderFrame = useValue(editor.placeholderFrame$);
   const selectedFrame = useSelectedFrame();
+  const focusedFrame = placeholderFrame ?? selectedFrame;
   const state = useStableValue<FramingState>({
     layout,
     focus: useValue(() => getFocus(editor)),
-    selectionBounds: selectedFrame ? getFrameBounds(selectedFrame) : null,
+    selectionBounds: focusedFrame ? getFrameBounds(focusedFrame) : null,
     scrollRequestCount: useValue(editor.scrollRequestCount$),
   });
   const previousStateRef = useRef(state);

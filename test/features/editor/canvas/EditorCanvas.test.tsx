@@ -1,0 +1,97 @@
+import { createPhotoFrame, createProject, createTextFrame } from '@test/builders';
+import { performFrameAction, selectFrame } from '@test/canvasActions';
+import type { FakeServices } from '@test/fakes/FakeServices';
+import {
+  createSampleServices,
+  pressButton,
+  readStoredProject,
+  renderEditor,
+} from '@test/renderApp';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ServiceError } from '@/services/ServiceError';
+
+const PROJECT = createProject({
+  frames: [createPhotoFrame({ id: 'photo' }), createTextFrame({ id: 'text', x: 2.5 })],
+});
+
+function expectStoredPhoto(services: FakeServices, expected: object): Promise<void> {
+  return waitFor(async () => {
+    expect((await readStoredProject(services, PROJECT.id)).frames[0]).toMatchObject(expected);
+  });
+}
+
+describe('a screen reader', () => {
+  it('selects a frame that is out of view', async () => {
+    await renderEditor(PROJECT);
+
+    await selectFrame('text');
+
+    expect(
+      screen.getByRole('button', { name: 'Text Summer, slide 3, selected' })
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    { action: 'Move right', expected: { x: 0.55 } },
+    { action: 'Make larger', expected: { width: 1.1, height: 1.375 } },
+    { action: 'Rotate left', expected: { rotation: -15 } },
+  ])('performs $action', async ({ action, expected }) => {
+    const services = await renderEditor(PROJECT);
+
+    await performFrameAction('photo', action);
+
+    await expectStoredPhoto(services, expected);
+  });
+
+  it('deletes a frame', async () => {
+    await renderEditor(PROJECT);
+
+    await performFrameAction('photo', 'Delete');
+
+    expect(screen.queryByTestId('frame-photo')).toBeNull();
+  });
+});
+
+describe('a photo that cannot be read', () => {
+  async function renderFailingPhoto(code: ServiceError['code']): Promise<void> {
+    const services = await createSampleServices();
+    const error = new ServiceError(code, `decodeRegion failed with code ${code}`);
+    jest.spyOn(services.photoDecoder, 'decodeRegion').mockRejectedValue(error);
+    await renderEditor(PROJECT, services);
+  }
+
+  it.each([
+    ['not-found', 'Photo is missing'],
+    ['cloud-only', 'Only in iCloud. Connect to load it.'],
+    ['access-denied', 'Photo access is off. Allow it in Settings.'],
+    ['unsupported-file', 'Photo won’t open'],
+  ] as const)('explains the error %s', async (code, expectedMessage) => {
+    await renderFailingPhoto(code);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('opens the Replace panel', async () => {
+    await renderFailingPhoto('not-found');
+
+    await pressButton('Replace photo');
+
+    expect(await screen.findByRole('heading', { name: /Replace/ })).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  { entitlement: 'none', expectedCount: 2 },
+  { entitlement: 'yearly', expectedCount: 0 },
+] as const)(
+  'locks $expectedCount of 3 slides for $entitlement',
+  async ({ entitlement, expectedCount }) => {
+    const services = await createSampleServices();
+    await services.billing.setEntitlement(entitlement);
+
+    await renderEditor(PROJECT, services);
+
+    const locks = screen.queryAllByTestId('slide-label-lock', { includeHiddenElements: true });
+    expect(locks).toHaveLength(expectedCount);
+  }
+);
