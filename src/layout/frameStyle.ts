@@ -1,5 +1,6 @@
 import { getPhotoFrames } from '@/document/photoFrame';
 import type { Frame, PhotoFrame, Project } from '@/document/schema';
+import { refitLayoutCrop } from '@/layout/layoutCrop';
 import type { FrameStyle, Template } from '@/layout/Template';
 
 const PLAIN_STYLE: FrameStyle = {
@@ -23,7 +24,7 @@ export function getCornerRadius(project: Project): number {
 
 export function setCornerRadius(project: Project, cornerRadius: number): Project {
   const frames = project.frames.map((frame) =>
-    canRoundCorners(project, frame) ? { ...frame, cornerRadius } : frame
+    canRoundCorners(project, frame) ? refitLayoutCrop({ ...frame, cornerRadius }) : frame
   );
   return { ...project, frames };
 }

@@ -57,13 +57,16 @@ export function createPatternBlock(
   };
 }
 
+/** Leaves out the patterns that are much denser than the layout as a whole. */
 export function listPatternBlocks(
   context: LayoutContext,
   photos: LayoutPhoto[],
   patterns: Pattern[],
   options: PatternOptions
 ): Block[] {
+  const photosPerSlide = Math.ceil(context.photos.length / context.slideCount);
+  const maxPhotoCount = Math.min(photos.length, photosPerSlide + 1);
   return patterns
-    .filter((pattern) => pattern.length <= photos.length)
+    .filter((pattern) => pattern.length <= maxPhotoCount)
     .map((pattern) => createPatternBlock(context, photos, pattern, options));
 }

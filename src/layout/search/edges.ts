@@ -7,7 +7,7 @@ import { createRange } from '@/utils/createRange';
 export type ListEdges = (context: LayoutContext, placedCount: number) => number[];
 
 /** The number of grid positions that one search considers, over all photos. */
-const TOTAL_EDGE_COUNT = 156;
+const TOTAL_EDGE_COUNT = 144;
 
 function listGridPositions(center: number, radius: number, stepsPerSlide: number): number[] {
   const firstStep = Math.ceil((center - radius) * stepsPerSlide);

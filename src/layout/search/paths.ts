@@ -21,6 +21,8 @@ export interface Step {
 
 /** Limits the steps whose cells are scored for one edge, to this divided by the photo count. */
 const EVALUATION_BUDGET = 48;
+/** Larger, because every complete layout ends at this one edge. */
+const LAST_EDGE_BUDGET = 480;
 
 /** Returns the `count` cheapest steps that end at `right`, in order, with their stretch cost. */
 function selectCheapestSteps(steps: Step[], right: number, count: number): Step[] {
@@ -70,11 +72,8 @@ export function findCheapestPath(
   steps: Step[],
   right: number
 ): Path | null {
-  // Every complete layout ends at the last edge, so that edge has a whole budget of its own.
-  const count =
-    right === context.slideCount
-      ? EVALUATION_BUDGET
-      : Math.ceil(EVALUATION_BUDGET / context.photos.length);
+  const budget = right === context.slideCount ? LAST_EDGE_BUDGET : EVALUATION_BUDGET;
+  const count = Math.ceil(budget / context.photos.length);
   let cheapest: Path | null = null;
   let costLimit = Number.POSITIVE_INFINITY;
   for (const step of selectCheapestSteps(steps, right, count)) {

@@ -4,6 +4,7 @@ import { listPatternBlocks, type Pattern } from '@/layout/blocks/patternBlocks';
 import { listSlideBlocks } from '@/layout/blocks/tilingBlocks';
 import type { LayoutPhoto } from '@/layout/layoutPhoto';
 import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
+import { getStretchCost } from '@/layout/search/costs';
 import { listSlideEdges } from '@/layout/search/edges';
 import type { LayoutContext, Template } from '@/layout/Template';
 
@@ -28,7 +29,7 @@ const TWO_SLIDE_PATTERNS: Pattern[] = [
 const PATTERN_MAX_STRETCH = 2.4;
 const BARE_BACKDROP_COST = 2.5;
 /** For each photo of a plain grid, which is the fallback when every inset would cover a face. */
-const GRID_COST = 3;
+const GRID_COST = 4;
 
 function listBackdropBlocks(context: LayoutContext, photos: LayoutPhoto[]): Block[] {
   const [photo, ...insetPhotos] = photos;
@@ -46,7 +47,8 @@ function listBackdropBlocks(context: LayoutContext, photos: LayoutPhoto[]): Bloc
         kind: insets.kind,
         photoCount: insets.photoCount + 1,
         naturalWidth: index + 1,
-        cost: 0,
+        maxWidth: index + 1,
+        cost: getStretchCost((index + 1) / bare.naturalWidth),
         createCells: (left, right) => [
           ...bare.createCells(left, right),
           ...insets.createCells(left, right),

@@ -11,7 +11,7 @@ const MIN_OUTER_GAP = 0.08;
 /** A row is this much taller than its uncropped photos, since the perforated edges cover a part. */
 const ROW_HEIGHT_FACTOR = 1.25;
 /** Below 1, so that fewer and taller rows are preferred. */
-const ROW_COUNT_FACTOR = 0.95;
+const ROW_COUNT_FACTOR = 0.85;
 
 /** Continuous bands of perforated film that run off both ends of the canvas. */
 export const film: Template = {
