@@ -3,9 +3,12 @@ import { createPhotoFrame, createProject } from '@test/builders';
 import { createSolidImage } from '@test/generatedPhotos';
 import { decodePixels, getColorDistance, getMismatchRatio, getPixelColor } from '@test/pixels';
 import { createSampleProject } from '@test/sampleProject';
+import type { Point } from '@/document/geometry';
 import { grantPro, openProject } from './support/app';
+import { getFrameElement } from './support/canvas';
 import { test } from './support/fixtures';
 import { openProjectWithPhotos, saveSlides } from './support/save';
+import { dragFingers } from './support/touch';
 
 const SLIDE_COLORS = [
   [200, 40, 40],
@@ -69,4 +72,17 @@ test('the saved file is the same at any screen density', async ({ page, browser 
   const [slide] = await saveSlides(page);
 
   expect(getMismatchRatio(await decodePixels(slide), await decodePixels(denseSlide), 0)).toBe(0);
+});
+
+test('the saved file is the same at any zoom', async ({ page }) => {
+  await openProject(page, createSampleProject());
+  const [slide] = await saveSlides(page);
+  const createFingers = (spread: number): Point[] =>
+    [195 - spread, 195 + spread].map((x) => ({ x, y: 400 }));
+  await dragFingers(page, createFingers(150), createFingers(40));
+  await expect(getFrameElement(page, 'portrait')).toBeInViewport();
+
+  const [zoomedSlide] = await saveSlides(page);
+
+  expect(getMismatchRatio(await decodePixels(slide), await decodePixels(zoomedSlide), 0)).toBe(0);
 });

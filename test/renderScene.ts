@@ -1,8 +1,10 @@
 import { AlphaType, ColorType, type SkImage } from '@shopify/react-native-skia';
 import { joinPixels, type Pixels } from '@test/pixels';
 import { createSampleServices } from '@test/renderApp';
-import type { SceneDocument } from '@/rendering/sceneTypes';
+import { planDecodeJobs } from '@/rendering/exportPlan';
+import type { Bitmap, SceneDocument, SceneResources } from '@/rendering/sceneTypes';
 import type { Services } from '@/services/Services';
+import { decodeImage } from '@/systems/decodeImage';
 import { createFontStore } from '@/systems/fonts';
 import { createSlideRenderer } from '@/systems/slideRenderer';
 import { createRange } from '@/utils/createRange';
@@ -30,4 +32,19 @@ export async function renderScene(document: SceneDocument, device?: Services): P
     slides.push(readImagePixels(await renderer.renderSlide(slideIndex)));
   }
   return joinPixels(slides);
+}
+
+/** Decodes every image whole, at the scale that export uses. */
+export async function loadWholeResources(
+  document: SceneDocument,
+  services: Services
+): Promise<SceneResources> {
+  const bitmaps = new Map<string, Bitmap[]>();
+  for (const job of planDecodeJobs(document, createRange(document.slideCount))) {
+    const region = { ...job.region, window: { x: 0, y: 0, ...job.region.scaledSize } };
+    const image = await decodeImage(services, region, region.sourceSize);
+    bitmaps.set(job.layerId, [{ image, region, sampling: job.sampling }]);
+  }
+  const fonts = await createFontStore(services).loadFonts(document.frames);
+  return { bitmaps, fonts, assetErrors: new Map() };
 }

@@ -30,19 +30,19 @@ function useThumbnailUri(view: SceneView): string | null | undefined {
   const [uri, setUri] = useState<string | null | undefined>(() =>
     images.thumbnails.getCachedUri(view)
   );
-  const delayMs = useRef(0);
+  const displayedUri = useRef(uri);
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
     async function updateUri(): Promise<void> {
       const nextUri = await images.thumbnails.loadUri(view, fonts, signal).catch(() => null);
-      if (!signal.aborted) {
-        delayMs.current = UPDATE_DEBOUNCE_MS;
+      if (!signal.aborted && nextUri !== displayedUri.current) {
+        displayedUri.current = nextUri;
         setUri(nextUri);
       }
     }
-    const timer = setTimeout(updateUri, delayMs.current);
+    const timer = setTimeout(updateUri, displayedUri.current ? UPDATE_DEBOUNCE_MS : 0);
     const unsubscribe = images.libraryRevision$.onChange(updateUri);
     return () => {
       clearTimeout(timer);

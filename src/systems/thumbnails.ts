@@ -9,7 +9,7 @@ import type { FontStore } from '@/systems/fonts';
 import { loadDocumentFonts } from '@/systems/loadDocumentFonts';
 
 const JPEG_QUALITY = 90;
-const MAX_CACHED_URI_COUNT = 80;
+const MAX_CACHED_CHARACTER_COUNT = 8_000_000;
 
 interface Thumbnail {
   jpegBytes: Uint8Array;
@@ -54,16 +54,23 @@ export function createThumbnailStore({ subscribeToBitmaps }: BitmapCache): Thumb
     return cachedUris.get(JSON.stringify(view));
   }
 
+  function evictOldestUris(): void {
+    let characterCount = 0;
+    for (const [key, uri] of [...cachedUris].reverse()) {
+      characterCount += key.length + uri.length;
+      if (characterCount > MAX_CACHED_CHARACTER_COUNT) {
+        cachedUris.delete(key);
+      }
+    }
+  }
+
   async function renderUri(view: SceneView, fonts: FontStore): Promise<string> {
     const { jpegBytes, hasPlaceholder } = await renderThumbnail(view, fonts);
     const uri = `data:image/jpeg;base64,${fromByteArray(jpegBytes)}`;
     if (!hasPlaceholder) {
       cachedUris.set(JSON.stringify(view), uri);
     }
-    if (cachedUris.size > MAX_CACHED_URI_COUNT) {
-      const [oldestKey] = cachedUris.keys();
-      cachedUris.delete(oldestKey);
-    }
+    evictOldestUris();
     return uri;
   }
 

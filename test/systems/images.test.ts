@@ -220,3 +220,11 @@ it('renders slide 1 as the project thumbnail', async () => {
   const rect = { x: 0, y: 0, width: 540, height: 675 };
   expect(getQuadrantError(await decodePixels(jpegBytes), rect)).toBeLessThanOrEqual(4);
 });
+
+it('rejects a project thumbnail that would show a placeholder', async () => {
+  await services.photoLibrary.removeLibraryPhoto('photo.jpg');
+
+  const thumbnail = renderProjectThumbnail({ images, fonts: createFontStore(services) }, project);
+
+  await expect(thumbnail).rejects.toThrow('project has an unreadable image at slideIndex 0');
+});

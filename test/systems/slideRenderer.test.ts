@@ -4,16 +4,12 @@ import { addGeneratedPhoto, createQuadrantImage } from '@test/generatedPhotos';
 import { trackImages } from '@test/imageTracker';
 import { getMismatchRatio, type Pixels } from '@test/pixels';
 import { createSampleServices } from '@test/renderApp';
-import { readImagePixels, renderScene } from '@test/renderScene';
+import { loadWholeResources, readImagePixels, renderScene } from '@test/renderScene';
 import { getSamplePath, getSampleSource } from '@test/samplePhotos';
 import sharp from 'sharp';
 import type { Project } from '@/document/schema';
-import { planDecodeJobs } from '@/rendering/exportPlan';
 import { renderSceneImage } from '@/rendering/renderSceneImage';
-import type { Bitmap } from '@/rendering/sceneTypes';
 import { getFullSlideRange } from '@/rendering/slideRange';
-import { decodeImage } from '@/systems/decodeImage';
-import { createFontStore } from '@/systems/fonts';
 import { createRange } from '@/utils/createRange';
 
 let services: FakeServices;
@@ -26,19 +22,12 @@ afterEach(() => jest.restoreAllMocks());
 
 /** Renders every slide at once from whole images, with no region and no culling. */
 async function renderWideImage(document: Project): Promise<Pixels> {
-  const bitmaps = new Map<string, Bitmap[]>();
-  for (const job of planDecodeJobs(document, createRange(document.slideCount))) {
-    const region = { ...job.region, window: { x: 0, y: 0, ...job.region.scaledSize } };
-    const image = await decodeImage(services, region, region.sourceSize);
-    bitmaps.set(job.layerId, [{ ...job, region, image }]);
-  }
-  const fonts = await createFontStore(services).loadFonts(document.frames);
   const view = {
     document,
     range: getFullSlideRange(document),
     widthPx: document.slideCount * 1080,
   };
-  return readImagePixels(renderSceneImage(view, { bitmaps, fonts }));
+  return readImagePixels(renderSceneImage(view, await loadWholeResources(document, services)));
 }
 
 describe('joined slides', () => {

@@ -6,7 +6,7 @@ const GAP = 12;
 const MIN_WIDTH = 44;
 const MAX_WHOLE_COLUMN_COUNT = 4;
 /** A partly visible slide shows that the row scrolls. */
-const SCROLLING_COLUMN_COUNT = 4.45;
+const SCROLLING_COLUMN_COUNT = 4.5;
 const MAX_WINDOW_HEIGHT_SHARE = 0.2;
 
 /** Returns the thumbnail width at which `slideCount` slides fill a row of the Save sheet. */
