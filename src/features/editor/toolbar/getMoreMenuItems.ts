@@ -1,8 +1,8 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BringToFront from 'lucide-react-native/icons/bring-to-front';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import Maximize from 'lucide-react-native/icons/maximize';
 import SendToBack from 'lucide-react-native/icons/send-to-back';
+import TrianglesCenterlineDashedVertical from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import UnfoldHorizontal from 'lucide-react-native/icons/unfold-horizontal';
 import { getSlideIndexAt, getSlideRect } from '@/document/canvas';
 import { mirrorFrame, restackFrame } from '@/document/frameEdits';
@@ -25,7 +25,7 @@ export function getMoreMenuItems(editor: Editor, frame: Frame): MenuItem[] {
   const { frames } = editor.project$.peek();
   const mirrorItem: MenuItem = {
     label: 'Mirror',
-    icon: FlipHorizontal2,
+    icon: TrianglesCenterlineDashedVertical,
     onPress: () => applyEdit((project) => mirrorFrame(project, frame)),
   };
   const stackItems: MenuItem[] = [
