@@ -6,6 +6,9 @@ import SpectrumPicker, {
   Panel1,
 } from 'reanimated-color-picker';
 import { type ColorInputProps, HexField } from '@/components/color/HexField';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+const MIN_TALL_WINDOW_HEIGHT = 660;
 
 interface ColorPickerProps extends ColorInputProps {
   /** Placed before the hex field. */
@@ -15,6 +18,8 @@ interface ColorPickerProps extends ColorInputProps {
 /** The hex field comes first, so that it stays in view when the keyboard shortens the panel. */
 export function ColorPicker({ color, leading, onPreview, onCommit }: ColorPickerProps): ReactNode {
   const [dragStartColor, setDragStartColor] = useState<string | null>(null);
+  // A drag on the spectrum does not scroll the panel, so the whole picker must fit in it.
+  const spectrumHeight = useWindowLayout().height < MIN_TALL_WINDOW_HEIGHT ? 68 : 116;
 
   function handleChange({ hex }: ColorFormatsObject): void {
     setDragStartColor((startColor) => startColor ?? color);
@@ -46,7 +51,7 @@ export function ColorPicker({ color, leading, onPreview, onCommit }: ColorPicker
       >
         <Panel1
           accessibilityLabel="Saturation and brightness"
-          style={{ height: 116, borderRadius: 12 }}
+          style={{ height: spectrumHeight, borderRadius: 12 }}
         />
         <HueSlider accessibilityLabel="Hue" style={{ borderRadius: 12 }} />
       </SpectrumPicker>

@@ -48,7 +48,7 @@ export function Swatch({
           isMuted={!isSelected}
           numberOfLines={1}
           adjustsFontSizeToFit
-          className="mt-0.5"
+          className="mt-0.5 w-14 max-w-14 text-center"
         >
           {label}
         </Text>

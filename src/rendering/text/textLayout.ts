@@ -101,7 +101,6 @@ export function measureText(frame: TextFrame, fonts: SceneFonts): TextMetrics {
 
 /** Sets the height to that of the text wrapped at `frame.width`, keeping the center. */
 export function fitTextHeight(frame: TextFrame, fonts: SceneFonts): TextFrame {
-  'worklet';
   return { ...frame, height: measureText(frame, fonts).height };
 }
 

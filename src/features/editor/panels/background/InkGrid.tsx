@@ -11,7 +11,7 @@ interface InkGridProps {
 
 export function InkGrid({ selectedInkId, onSelect }: InkGridProps): ReactNode {
   return (
-    <View role="radiogroup" aria-label="Inks" className="-mx-2.5 flex-row flex-wrap gap-y-2 pt-1">
+    <View role="radiogroup" aria-label="Inks" className="-mx-2.5 flex-row flex-wrap gap-y-1">
       {INK_IDS.map((inkId) => (
         <Swatch
           key={inkId}

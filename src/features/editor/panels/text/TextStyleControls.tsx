@@ -76,7 +76,7 @@ export function TextStyleControls({
   }
 
   return (
-    <>
+    <View className="gap-1">
       <FaceChips selectedFace={face} onSelect={(value) => commitStyle({ face: value })} />
       <SliderRow
         label="Size"
@@ -118,6 +118,6 @@ export function TextStyleControls({
         />
       </View>
       {backingColor !== null && renderSwatchRow('backingColor', backingColor)}
-    </>
+    </View>
   );
 }
