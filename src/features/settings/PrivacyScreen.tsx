@@ -31,7 +31,7 @@ const TOPICS = [
   {
     icon: Search,
     title: 'Search sends only your words',
-    text: 'Sticker and background search send what you type to our server and download its pictures, with no photos or identifiers. Like any server, it sees your IP address.',
+    text: 'Sticker and background search ask our server for featured pictures and for what you type, with no photos or identifiers. Like any server, it sees your IP address.',
   },
   {
     icon: CreditCard,
