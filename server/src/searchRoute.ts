@@ -1,9 +1,17 @@
 import type { FastifyInstance } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import { type Catalog, type CatalogImage, IMAGE_KINDS } from './catalog/catalogTypes';
+import {
+  type Catalog,
+  type CatalogImage,
+  IMAGE_KINDS,
+  type ImageKind,
+} from './catalog/catalogTypes';
 import { getImagePath } from './imageRoute';
 import { createSearchIndex } from './searchIndex';
 
+/** Most traffic is the featured query and the app's suggestions. */
+const MAX_CACHED_BODY_COUNT = 500;
 const KIND_ERROR = 'kind must be "sticker" or "background"';
 const QUERY_ERROR = 'q must be one value of 2 to 60 characters after trimming';
 
@@ -32,7 +40,8 @@ export function addSearchRoute(
     sticker: createSearchIndex(catalog.sticker),
     background: createSearchIndex(catalog.background),
   };
-  // Serializing a page of results costs more than finding it. The catalog bounds this map.
+  const bodyCache = new LRUCache<string, Buffer>({ max: MAX_CACHED_BODY_COUNT });
+  // Each result is serialized once. The catalog bounds this map.
   const jsonByImage = new Map<CatalogImage, string>();
 
   function getResultJson(image: CatalogImage): string {
@@ -41,16 +50,27 @@ export function addSearchRoute(
     return json;
   }
 
+  function getResponseBody(kind: ImageKind, query: string): Buffer {
+    const key = `${kind}:${query}`;
+    const cachedBody = bodyCache.get(key);
+    if (cachedBody) {
+      return cachedBody;
+    }
+    const results = indexes[kind].findImages(query).map(getResultJson);
+    const body = Buffer.from(`{"results":[${results.join(',')}]}`);
+    bodyCache.set(key, body);
+    return body;
+  }
+
   server.get('/search', (request, reply) => {
     const { data, error } = parametersSchema.safeParse(request.query);
     if (error) {
       return reply.code(400).send(new Error(error.issues.map(({ message }) => message).join('; ')));
     }
-    const results = indexes[data.kind].findImages(data.q).map(getResultJson);
     // `no-store` keeps queries out of shared caches; the app has its own cache.
     return reply
-      .type('application/json')
+      .type('application/json; charset=utf-8')
       .header('Cache-Control', 'no-store')
-      .send(`{"results":[${results.join(',')}]}`);
+      .send(getResponseBody(data.kind, data.q));
   });
 }

@@ -48,7 +48,9 @@ describe('GET /search', () => {
     });
   });
 
-  it('searches only the requested kind', async () => {
+  it('keeps the kinds apart', async () => {
+    await searchImages(server, 'background', 'linen');
+
     assert.deepEqual(await searchImages(server, 'sticker', 'linen'), []);
   });
 

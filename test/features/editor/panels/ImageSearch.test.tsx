@@ -31,8 +31,8 @@ async function openBackgroundResults(): Promise<void> {
   await layOutResults();
 }
 
-function waitForStoredProject(expected: object): Promise<void> {
-  return waitFor(async () =>
+async function waitForStoredProject(expected: object): Promise<void> {
+  await waitFor(async () =>
     expect(await readStoredProject(services, 'project-1')).toMatchObject(expected)
   );
 }
