@@ -2,9 +2,9 @@ import { useValue } from '@legendapp/state/react';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/Screen';
+import { AutosaveBanner } from '@/features/editor/AutosaveBanner';
 import { EditorCanvas } from '@/features/editor/canvas/EditorCanvas';
 import { EditorHeader } from '@/features/editor/EditorHeader';
-import { EditorNotices } from '@/features/editor/EditorNotices';
 import { PanelHost } from '@/features/editor/panels/PanelHost';
 import { SwipePreview } from '@/features/editor/preview/SwipePreview';
 import { EditorDock } from '@/features/editor/toolbar/EditorDock';
@@ -13,13 +13,15 @@ import { useEditorBackHandler } from '@/features/editor/useEditorBackHandler';
 import { type BoardInsets, useEditorMetrics } from '@/features/editor/useEditorMetrics';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
+const SIDE_PANEL_GAP = 12;
+
 function useBoardInsets(isPanelOpen: boolean, panelHeight: number): BoardInsets {
   const { dockHeight, panel } = useEditorMetrics();
   const keyboardHeight = useKeyboardHeight();
   const isBeside = panel.placement === 'side';
   const panelTop = Math.max(panel.bottom, keyboardHeight) + (isBeside ? 0 : panelHeight);
   const bottom = isPanelOpen && panelHeight > 0 ? panelTop : dockHeight;
-  const right = isPanelOpen && isBeside ? panel.width : 0;
+  const right = isPanelOpen && isBeside ? panel.width + SIDE_PANEL_GAP : 0;
   return useMemo(() => ({ bottom, right }), [bottom, right]);
 }
 
@@ -38,9 +40,14 @@ export function EditorWorkspace(): ReactNode {
         className="flex-1"
       >
         <EditorHeader onPreview={() => setIsPreviewOpen(true)} />
+        <AutosaveBanner />
         <View className="flex-1">
           <EditorCanvas insets={boardInsets} />
-          <EditorNotices />
+          {/* Hides the canvas around a side panel. */}
+          <View
+            className="absolute inset-y-0 right-0 bg-surface"
+            style={{ width: boardInsets.right }}
+          />
           <EditorDock />
         </View>
       </View>

@@ -7,7 +7,7 @@ import { useThemeColors } from '@/theme/ThemeProvider';
 export function EdgeFade(): ReactNode {
   const color = useThemeColors()['surface-raised'];
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-y-0 right-0 w-3">
+    <View aria-hidden className="pointer-events-none absolute inset-y-0 right-0 w-6">
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id="edge-fade" x1="0" y1="0" x2="1" y2="0">

@@ -2,6 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CropBar } from '@/features/editor/canvas/CropBar';
+import { LayoutHints } from '@/features/editor/hints/LayoutHints';
 import { SlideStrip } from '@/features/editor/slides/SlideStrip';
 import { SelectionBar } from '@/features/editor/toolbar/SelectionBar';
 import { Toolbar } from '@/features/editor/toolbar/Toolbar';
@@ -32,7 +33,7 @@ function DockRow({ rowIndex, isVisible, children }: DockRowProps): ReactNode {
   );
 }
 
-/** The controls below the canvas: the selection bar, the slide strip and the toolbar. */
+/** The controls below the canvas: hints, the selection bar, the slide strip and the toolbar. */
 export function EditorDock(): ReactNode {
   const editor = useEditor();
   const isCropping = useValue(() => editor.mode$.get() === 'crop');
@@ -41,25 +42,36 @@ export function EditorDock(): ReactNode {
   const { dockHeight, dockRowCount, panel } = useEditorMetrics();
   const isStripCovered = isCropping || hasPanel || (hasSelection && dockRowCount === 1);
   const isToolbarCovered = isCropping || (hasPanel && panel.placement !== 'floating');
+  // A hint takes the selection bar's row while that is free.
+  const hintBottom = dockHeight - (dockRowCount === 2 && !hasSelection ? DOCK_ROW_HEIGHT - 8 : 0);
 
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute inset-x-0 bottom-0 justify-end"
-      style={{ height: dockHeight }}
-    >
-      {dockRowCount > 0 && (
-        <>
-          <DockRow rowIndex={0} isVisible={hasSelection}>
-            <SelectionBar />
-          </DockRow>
-          <DockRow rowIndex={dockRowCount - 1} isVisible={!isStripCovered}>
-            <SlideStrip />
-          </DockRow>
-        </>
-      )}
-      {isCropping && <CropBar />}
-      {!isToolbarCovered && <Toolbar />}
-    </View>
+    <>
+      <View
+        pointerEvents="box-none"
+        className="absolute w-full max-w-[440px] self-center px-4 pb-1"
+        style={{ bottom: hintBottom }}
+      >
+        <LayoutHints isVisible={!isCropping && !hasPanel} />
+      </View>
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-0 bottom-0 justify-end"
+        style={{ height: dockHeight }}
+      >
+        {dockRowCount > 0 && (
+          <>
+            <DockRow rowIndex={0} isVisible={hasSelection}>
+              <SelectionBar />
+            </DockRow>
+            <DockRow rowIndex={dockRowCount - 1} isVisible={!isStripCovered}>
+              <SlideStrip />
+            </DockRow>
+          </>
+        )}
+        {isCropping && <CropBar />}
+        {!isToolbarCovered && <Toolbar />}
+      </View>
+    </>
   );
 }

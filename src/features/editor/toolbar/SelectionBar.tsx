@@ -15,12 +15,14 @@ import type { Frame } from '@/document/schema';
 import { getMoreMenuItems } from '@/features/editor/toolbar/getMoreMenuItems';
 import { ToolButton } from '@/features/editor/toolbar/ToolButton';
 import { useEditor, useSelectedFrame } from '@/features/editor/useEditor';
+import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
 import { useMenu } from '@/hooks/useMenu';
 import { useSystems } from '@/hooks/useSystems';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { showPhotoLimitToast } from '@/systems/showPhotoLimitToast';
 import { FLOATING_SHADOW } from '@/theme/shadows';
 import { createId } from '@/utils/createId';
+import { mergeClassNames } from '@/utils/mergeClassNames';
 
 const BAR_WIDTHS: Record<Frame['kind'], number> = { photo: 344, text: 248, sticker: 196 };
 
@@ -28,6 +30,7 @@ function FrameActions({ frame }: { frame: Frame }): ReactNode {
   const editor = useEditor();
   const { feedback } = useSystems();
   const { anchorRef, openMenu } = useMenu();
+  const isFloating = useEditorMetrics().dockRowCount > 0;
   const width = Math.min(BAR_WIDTHS[frame.kind], useWindowLayout().width - 8);
 
   function duplicateSelection(): void {
@@ -46,8 +49,11 @@ function FrameActions({ frame }: { frame: Frame }): ReactNode {
       aria-label="Selection"
       initial={{ opacity: 0, y: 8 }}
       animate={{ opacity: 1, y: 0 }}
-      className="h-14 flex-row items-center justify-evenly rounded-[22px] border border-hairline bg-surface-raised"
-      style={{ ...FLOATING_SHADOW, width }}
+      className={mergeClassNames(
+        'h-14 flex-row items-center justify-evenly',
+        isFloating && 'rounded-[22px] border border-hairline bg-surface-raised'
+      )}
+      style={{ ...(isFloating && FLOATING_SHADOW), width }}
     >
       {frame.kind === 'photo' && (
         <>
