@@ -2,7 +2,7 @@ import { clampFrameHorizontally, getSlideIndexAt } from '@/document/canvas';
 import { getSlideHeight, SLIDE_WIDTH_PT } from '@/document/formats';
 import { EPSILON, getFrameBounds } from '@/document/geometry';
 import type { Background, Frame, PhotoFrame, Project } from '@/document/schema';
-import { thinBorderToClearFaces } from '@/layout/faceFit';
+import { reduceBorderToClearFaces } from '@/layout/faceFit';
 import { getFrameStyle } from '@/layout/frameStyle';
 import { createLayoutCell, positionInCell } from '@/layout/layoutCell';
 import { createLayoutPhoto } from '@/layout/layoutPhoto';
@@ -58,7 +58,7 @@ export function applyTemplate(project: Project, template: Template, slideCount: 
     const layoutCell = createLayoutCell(cell, defaultSettings, template.marginScope);
     const style = getFrameStyle(project, template, cell.photo.frame, layoutCell.isFullBleed);
     const frame = { ...cell.photo.frame, ...style, rotation: cell.rotation ?? 0, layoutCell };
-    return thinBorderToClearFaces(positionInCell(frame, settings));
+    return reduceBorderToClearFaces(positionInCell(frame, settings));
   }
 
   const arrangedCells = template.arrangePhotos(context);

@@ -5,7 +5,7 @@ import { type PhotoSource, type Project, SCHEMA_VERSION } from '@/document/schem
 import { applyTemplate } from '@/layout/applyTemplate';
 import { getDefaultChoice } from '@/layout/templateChoices';
 
-export interface BuildRequest {
+interface BuildRequest {
   id: string;
   name: string;
   /** ISO 8601. */

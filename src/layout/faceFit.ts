@@ -31,8 +31,8 @@ export function shrinkToHoldBox(rect: Rect, frame: PhotoFrame, box: Box | null):
   });
 }
 
-/** No crop moves a face away from the photo's own edge, so a solid border gives way to it. */
-export function thinBorderToClearFaces(frame: PhotoFrame): PhotoFrame {
+/** No crop moves a face away from the photo's own edge, so a solid border is reduced to clear it. */
+export function reduceBorderToClearFaces(frame: PhotoFrame): PhotoFrame {
   const faces = uniteBoxes(frame.faceBoxes);
   if (!faces || frame.isCropManual || frame.borderStyle !== 'solid') {
     return frame;

@@ -11,7 +11,7 @@ import { strip } from '@/layout/templates/strip';
 /** A strip that shows a smaller share of the photo's width cuts much of it. */
 const MIN_VISIBLE_WIDTH = 0.9;
 
-export interface DividedFace {
+interface DividedFace {
   frameId: string;
   /** The slide to the left of the divider. */
   slideIndex: number;

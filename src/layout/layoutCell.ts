@@ -81,12 +81,12 @@ function getCellRect(cell: LayoutCell, settings: CellSettings): Rect {
 /** Two antialiased edges that meet inside a pixel leave a line, so edges go on whole pixels. */
 function snapToPixels({ x, y, width, height }: Rect): Rect {
   // EPSILON rounds both sides of a shared edge the same way when it lies on a half pixel.
-  const snap = (edge: number): number => Math.round((edge + EPSILON) * SLIDE_WIDTH_PX);
+  const snapEdge = (edge: number): number => Math.round((edge + EPSILON) * SLIDE_WIDTH_PX);
   return {
-    x: snap(x) / SLIDE_WIDTH_PX,
-    y: snap(y) / SLIDE_WIDTH_PX,
-    width: (snap(x + width) - snap(x)) / SLIDE_WIDTH_PX,
-    height: (snap(y + height) - snap(y)) / SLIDE_WIDTH_PX,
+    x: snapEdge(x) / SLIDE_WIDTH_PX,
+    y: snapEdge(y) / SLIDE_WIDTH_PX,
+    width: (snapEdge(x + width) - snapEdge(x)) / SLIDE_WIDTH_PX,
+    height: (snapEdge(y + height) - snapEdge(y)) / SLIDE_WIDTH_PX,
   };
 }
 

@@ -17,7 +17,7 @@ interface TilingOptions {
 
 /** The number of tilings of each photo count that enter the search. */
 const SHORTLIST_LENGTH = 3;
-/** A photo below this fraction of the mean area looks lost beside the others. */
+/** A photo below this fraction of the mean area makes the tiling unbalanced. */
 const MIN_RELATIVE_AREA = 0.45;
 const IMBALANCE_WEIGHT = 8;
 
