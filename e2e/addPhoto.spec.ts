@@ -1,20 +1,20 @@
 import { expect, type Page } from '@playwright/test';
 import { createPhotoFrame, createProject } from '@test/builders';
 import { getButton, openProject, readStoredProject } from './support/app';
-import { getFramePoint } from './support/canvas';
+import { getFramePoint, waitForViewToRest } from './support/canvas';
 import { test } from './support/fixtures';
 import { getLibraryPhoto, startPhotoDrag } from './support/picker';
 import { shareSamplePhotos } from './support/shelf';
 
-/** A small frame that marks where the tests drop a photo. */
-const TARGET_FRAME = createPhotoFrame({ id: 'target', x: 0.8, y: 0.4, width: 0.2, height: 0.2 });
+/** A small frame on slide 2 that marks where the tests drop a photo. */
+const TARGET_FRAME = createPhotoFrame({ id: 'target', x: 1.4, y: 0.4, width: 0.2, height: 0.2 });
 
 function expectPhotoOnTarget(page: Page, assetRefPattern: RegExp): Promise<void> {
   return expect
     .poll(async () => (await readStoredProject(page)).frames.at(-1))
     .toMatchObject({
       assetRef: expect.stringMatching(assetRefPattern),
-      x: expect.closeTo(0.8, 1),
+      x: expect.closeTo(1.4, 1),
       y: expect.closeTo(0.4, 1),
     });
 }
@@ -24,13 +24,15 @@ test.beforeEach(async ({ page }) => {
   await getButton(page, 'Add photo').click();
 });
 
-test('a library photo lands where it is dropped', async ({ page }) => {
+test('a library photo lands where it is dropped and stays in view', async ({ page }) => {
   const gesture = await startPhotoDrag(page, getLibraryPhoto(page, 1));
 
   await gesture.moveFingers([await getFramePoint(page, 'target')]);
   await gesture.releaseFingers();
 
   await expectPhotoOnTarget(page, /travel-bridge/);
+  await waitForViewToRest(page);
+  await expect(page.getByRole('button', { name: 'Photo 1, slide 2' })).toBeInViewport();
 });
 
 test('a shelf photo lands where it is dropped', async ({ page }) => {

@@ -30,6 +30,7 @@ export function PhotoThumbnail({ assetRef, size, children }: PhotoThumbnailProps
           source={{ uri }}
           recyclingKey={uri}
           accessibilityLabel=""
+          autoplay={false}
           cachePolicy="memory"
           contentFit="cover"
           style={StyleSheet.absoluteFill}

@@ -2,8 +2,9 @@ import { useValue } from '@legendapp/state/react';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { getSlideIndexAt } from '@/document/canvas';
 import { dropPhoto } from '@/document/dropPhoto';
-import { canAddPhoto } from '@/document/frameEdits';
+import { canAddPhoto, findFrame } from '@/document/frameEdits';
 import { MAX_PHOTO_COUNT } from '@/document/limits';
 import { addPhoto } from '@/document/photoEdits';
 import type { Project } from '@/document/schema';
@@ -21,11 +22,13 @@ export function AddPhotoPanel(): ReactNode {
   function addPhotoFrame(edit: (project: Project, frameId: string) => Project): void {
     const frameId = createId();
     editor.applyEdit((project) => edit(project, frameId));
+    const frame = findFrame(editor.project$.peek(), frameId);
     // A slow photo can arrive after the user has moved on to another tool.
-    if (editor.activePanel$.peek() === 'addPhoto') {
+    if (frame && editor.activePanel$.peek() === 'addPhoto') {
       setIsClosing(true);
       editor.closePanel();
       editor.selectFrame(frameId);
+      editor.showSlide(getSlideIndexAt(editor.project$.peek(), frame.x));
     }
   }
 
