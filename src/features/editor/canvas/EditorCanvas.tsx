@@ -7,9 +7,9 @@ import { FrameElements } from '@/features/editor/canvas/accessibility/FrameEleme
 import { BoardSurface } from '@/features/editor/canvas/BoardSurface';
 import { useCanvasGesture } from '@/features/editor/canvas/gestures/useCanvasGesture';
 import { AngleReadout } from '@/features/editor/canvas/overlays/AngleReadout';
+import { ControlBackdrop } from '@/features/editor/canvas/overlays/ControlBackdrop';
 import { MissingPhotos } from '@/features/editor/canvas/overlays/MissingPhotos';
 import { SlideLabels } from '@/features/editor/canvas/overlays/SlideLabels';
-import { SlideStripBackdrop } from '@/features/editor/canvas/overlays/SlideStripBackdrop';
 import { useLiveSelection } from '@/features/editor/canvas/useLiveSelection';
 import { useViewport } from '@/features/editor/canvas/useViewport';
 import { getVisibleRect } from '@/features/editor/canvas/viewport/coordinates';
@@ -71,7 +71,7 @@ export function EditorCanvas({ insets }: { insets: BoardInsets }): ReactNode {
       <SlideLabels viewport={viewport} />
       <MissingPhotos controller={controller} resources={resources} selection={selection} />
       <AngleReadout feedback={feedback} />
-      <SlideStripBackdrop />
+      <ControlBackdrop insets={insets} />
     </View>
   );
 }

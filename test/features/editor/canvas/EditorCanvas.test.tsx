@@ -95,3 +95,11 @@ it.each([
     expect(locks).toHaveLength(expectedCount);
   }
 );
+
+it('reports the slide that the view scrolled to', async () => {
+  await renderEditor(PROJECT);
+
+  await selectFrame('text');
+
+  expect(screen.getByRole('button', { name: /Go to slide 3/ })).toBeSelected();
+});

@@ -7,6 +7,7 @@ import { getDistance } from '@/document/vectors';
 // Every length here is in board points, including the geometry of `boardFrame`.
 
 export const TOUCH_TARGET_SIZE = 44;
+export const ROTATE_HANDLE_RADIUS = 14;
 export const ROTATE_HANDLE_OFFSET = 34;
 /** The least distance from a sliding handle to the edge of the free area. */
 const HANDLE_INSET = 16;
@@ -93,7 +94,7 @@ export function getRotateHandlePoint(boardFrame: Frame, freeSize: Size): Point {
     getEdgePoint(bottomHandle, -ROTATE_HANDLE_OFFSET),
   ];
   const isInView = ({ x, y }: Point): boolean =>
-    Math.min(x, y, freeSize.width - x, freeSize.height - y) >= HANDLE_INSET / 2;
+    Math.min(x, y, freeSize.width - x, freeSize.height - y) >= ROTATE_HANDLE_RADIUS;
   return candidates.find(isInView) ?? candidates[0];
 }
 

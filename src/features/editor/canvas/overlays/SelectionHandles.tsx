@@ -5,12 +5,15 @@ import { isCornerHandle } from '@/document/frameResize';
 import { rotateVector, type Size } from '@/document/geometry';
 import type { Frame } from '@/document/schema';
 import { addVectors, scaleVector, subtractVectors } from '@/document/vectors';
-import { getResizeHandles, getRotateHandlePoint } from '@/features/editor/canvas/gestures/handles';
+import {
+  getResizeHandles,
+  getRotateHandlePoint,
+  ROTATE_HANDLE_RADIUS,
+} from '@/features/editor/canvas/gestures/handles';
 
 const CORNER_DIAMETER = 14;
 const EDGE_THICKNESS = 6;
 const EDGE_HALF_LENGTH = 8;
-const ROTATE_RADIUS = 14;
 /** Lucide's `rotate-cw`, on its 24 pt grid. */
 const ROTATE_ICON_PATH = 'M21 12a9 9 0 1 1-9-9c2.52 0 4.93 1 6.74 2.74L21 8M21 3v5h-5';
 const ROTATE_ICON_TRANSFORM = [{ scale: 0.62 }, { translateX: -12 }, { translateY: -12 }];
@@ -55,10 +58,10 @@ export function SelectionHandles({ boardFrame, freeSize }: SelectionHandlesProps
         </Group>
       ))}
       <Group transform={rotateTransform}>
-        <Circle cx={0} cy={1} r={ROTATE_RADIUS} color="#00000066">
+        <Circle cx={0} cy={1} r={ROTATE_HANDLE_RADIUS} color="#00000066">
           <BlurMask blur={2} />
         </Circle>
-        <Circle cx={0} cy={0} r={ROTATE_RADIUS} color="#FFFFFF" />
+        <Circle cx={0} cy={0} r={ROTATE_HANDLE_RADIUS} color="#FFFFFF" />
         <Group transform={ROTATE_ICON_TRANSFORM}>
           <Path path={ROTATE_ICON_PATH} style="stroke" strokeWidth={2.4} color="#111111" />
         </Group>

@@ -16,7 +16,8 @@ import {
 const MIN_SLIDE_WIDTH = 280;
 /** The share of the next slide that shows inside the margins. */
 const NEXT_SLIDE_SHARE = 0.11;
-/** The view stays at this scale for text that is being edited, even if the slide is cut off. */
+/** Below the first scale, the view zooms in on edited text, up to the second. */
+const MIN_TEXT_SCALE = 140;
 const LEGIBLE_TEXT_SCALE = 220;
 /** The share of the content area that a focused frame takes at most. */
 const FOCUS_SHARE = 0.84;
@@ -77,7 +78,7 @@ export function revealRect(viewport: Viewport, bounds: Rect, layout: BoardLayout
 export function fitText(slideIndex: number, bounds: Rect, layout: BoardLayout): Viewport {
   const slideViewport = fitSlide(slideIndex, layout);
   const scale = Math.min(getContainScale(bounds, layout) * FOCUS_SHARE, LEGIBLE_TEXT_SCALE);
-  return scale * FOCUS_SHARE > slideViewport.scale
+  return slideViewport.scale < Math.min(scale, MIN_TEXT_SCALE)
     ? clampViewport(centerRect(bounds, scale, layout), layout)
     : revealRect(slideViewport, bounds, layout);
 }

@@ -3,17 +3,23 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useEditor } from '@/features/editor/useEditor';
 import {
+  type BoardInsets,
   DOCK_ROW_HEIGHT,
   TOOLBAR_HEIGHT,
   useEditorMetrics,
 } from '@/features/editor/useEditorMetrics';
 
-/** Hides a zoomed canvas behind the slide strip, which has no background of its own. */
-export function SlideStripBackdrop(): ReactNode {
+/** Hides the canvas where it would show around a side panel or between the strip's thumbnails. */
+export function ControlBackdrop({ insets }: { insets: BoardInsets }): ReactNode {
   const { mode$, activePanel$ } = useEditor();
-  const isCovered = useValue(() => mode$.get() === 'crop' || activePanel$.get() !== null);
+  const isStripHidden = useValue(() => mode$.get() === 'crop' || activePanel$.get() !== null);
   const { dockRowCount, toolbarBottom } = useEditorMetrics();
-  if (isCovered || dockRowCount === 0) {
+  if (insets.right > 0) {
+    return (
+      <View className="absolute inset-y-0 right-0 bg-surface" style={{ width: insets.right }} />
+    );
+  }
+  if (isStripHidden || dockRowCount === 0) {
     return null;
   }
   return (
