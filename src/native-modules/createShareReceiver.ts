@@ -1,4 +1,5 @@
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import isEqual from 'fast-deep-equal';
 import { Linking } from 'react-native';
 import { addForegroundListener } from '@/native-modules/addForegroundListener';
 import { callNative } from '@/native-modules/nativeError';
@@ -18,6 +19,8 @@ function getSharedUris(): string[] {
 export function createShareReceiver(
   decoderModule: Pick<PhotoDecoderModule, 'getFileName'>
 ): ShareReceiver {
+  let lastReadUris: string[] = [];
+
   async function describeFile(uri: string): Promise<SharedFile> {
     const lastSegment = uri.slice(uri.lastIndexOf('/') + 1);
     if (uri.startsWith('content://')) {
@@ -26,11 +29,21 @@ export function createShareReceiver(
     return { uri, fileName: decodeURIComponent(lastSegment) };
   }
 
+  function getSharedFiles(): Promise<SharedFile[]> {
+    lastReadUris = getSharedUris();
+    return Promise.all(lastReadUris.map(describeFile));
+  }
+
+  async function clearSharedFiles(): Promise<void> {
+    // A share that arrived during the import has replaced the one that was read, and must stay.
+    if (isEqual(getSharedUris(), lastReadUris)) {
+      clearSharedPayloads();
+    }
+  }
+
   return {
-    getSharedFiles: () =>
-      callNative('read the shared files', [], () => Promise.all(getSharedUris().map(describeFile))),
-    clearSharedFiles: () =>
-      callNative('clear the shared files', [], async () => clearSharedPayloads()),
+    getSharedFiles: () => callNative('read the shared files', [], getSharedFiles),
+    clearSharedFiles: () => callNative('clear the shared files', [], clearSharedFiles),
     addShareListener(listener) {
       const removeForegroundListener = addForegroundListener(listener);
       const linkSubscription = Linking.addEventListener('url', ({ url }) => {

@@ -46,10 +46,23 @@ it('keeps the files after a read, because clearing deletes them', async () => {
   expect(clearSharedPayloads).not.toHaveBeenCalled();
 });
 
-it('clears the share on request', async () => {
+it('clears the share that was read', async () => {
+  mockSharedImage('file:///first.jpg');
+  await receiver.getSharedFiles();
+
   await receiver.clearSharedFiles();
 
   expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
+});
+
+it('keeps a share that arrived after the read', async () => {
+  mockSharedImage('file:///first.jpg');
+  await receiver.getSharedFiles();
+  mockSharedImage('file:///second.jpg');
+
+  await receiver.clearSharedFiles();
+
+  expect(clearSharedPayloads).not.toHaveBeenCalled();
 });
 
 it.each([
