@@ -72,6 +72,18 @@ describe('getEntitlement', () => {
     await expect(billing.getEntitlement()).rejects.toMatchObject({ code: 'offline' });
   });
 
+  it('reports no entitlement after the subscription is withdrawn from sale', async () => {
+    storeKit.getPrice.mockResolvedValueOnce(null);
+
+    expect(await billing.getEntitlement()).toMatchObject({ isPro: false });
+  });
+
+  it('does not trust an empty list from a store that lists no product', async () => {
+    storeKit.getPrice.mockResolvedValue(null);
+
+    await expect(billing.getEntitlement()).rejects.toMatchObject({ code: 'bad-response' });
+  });
+
   it('never shows the sign-in prompt', async () => {
     await billing.getEntitlement();
 

@@ -49,8 +49,8 @@ describe('getProducts', () => {
   it.each([
     [-1, 'offline'],
     [2, 'offline'],
-    [3, 'offline'],
     [12, 'offline'],
+    [3, 'unknown'],
     [5, 'unknown'],
   ])('reports response code %i as %s', async (responseCode, code) => {
     play.getOffers.mockRejectedValue(createNativeError(`ERR_PLAY_${responseCode}`));

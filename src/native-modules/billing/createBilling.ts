@@ -30,6 +30,13 @@ export function createBilling(store: Store, productIds: Record<ProductKind, stri
     return { ...product, localizedPrice };
   }
 
+  /** Either product is proof, so that Pro still lapses after one is withdrawn from sale. */
+  async function assertStoreIsReachable(): Promise<void> {
+    if ((await store.getPrice(yearlyProduct)) === null) {
+      await fetchProduct(lifetimeProduct);
+    }
+  }
+
   async function fetchEntitlement(): Promise<Entitlement> {
     const ownedProducts = await store.getOwnedProducts();
     for (const { id, kind } of [lifetimeProduct, yearlyProduct]) {
@@ -38,9 +45,8 @@ export function createBilling(store: Store, productIds: Record<ProductKind, stri
         return createEntitlement(kind, ownedProduct);
       }
     }
-    // Both stores answer from a cache on the device, which can be empty while offline. This
-    // request rejects unless the store is reachable, so that a paying user keeps Pro.
-    await fetchProduct(yearlyProduct);
+    // Both stores answer from a cache on the device, which can be empty while offline.
+    await assertStoreIsReachable();
     return { isPro: false, kind: 'none', expiresAt: null };
   }
 

@@ -18,8 +18,11 @@ const PRODUCT_TYPES: Record<ProductKind, PlayProductType> = { yearly: 'subs', li
 
 const USER_CANCELED_PATTERN = /^ERR_PLAY_1\b/;
 const ITEM_ALREADY_OWNED_PATTERN = /^ERR_PLAY_7\b/;
-/** SERVICE_DISCONNECTED, SERVICE_UNAVAILABLE, BILLING_UNAVAILABLE and NETWORK_ERROR. */
-const UNREACHABLE_PATTERN = /^ERR_PLAY_(-1|2|3|12)\b/;
+/**
+ * SERVICE_DISCONNECTED, SERVICE_UNAVAILABLE and NETWORK_ERROR. BILLING_UNAVAILABLE (3) is not one
+ * of them: it reports a declined payment or an account that cannot buy.
+ */
+const UNREACHABLE_PATTERN = /^ERR_PLAY_(-1|2|12)\b/;
 
 export function createPlayStore(playBilling: PlayBillingModule): Store {
   async function getRegularOffer({ id, kind }: StoreProduct): Promise<PlayOffer | undefined> {
