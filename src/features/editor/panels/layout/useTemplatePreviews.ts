@@ -5,7 +5,7 @@ import { applyTemplate } from '@/layout/applyTemplate';
 import { getLayoutFrames } from '@/layout/repeatedFrame';
 import { listTemplateChoices, type TemplateChoice } from '@/layout/templateChoices';
 
-/** A slider drag recomputes the previews once, when it pauses. */
+/** The panel draws before the first layout runs, and a slider drag recomputes only at a pause. */
 const UPDATE_DEBOUNCE_MS = 120;
 
 /**
@@ -30,16 +30,14 @@ export function useTemplatePreviews(): Partial<Record<string, Project>> {
       timer = setTimeout(() => computePreviews(project, choices.slice(1)), 0);
     }
 
-    function schedulePreviews(project: Project, delayMs: number): void {
+    function schedulePreviews(project: Project): void {
       const choices = listTemplateChoices(getLayoutFrames(project).length, project.slideCount);
       clearTimeout(timer);
-      timer = setTimeout(() => computePreviews(project, choices), delayMs);
+      timer = setTimeout(() => computePreviews(project, choices), UPDATE_DEBOUNCE_MS);
     }
 
-    schedulePreviews(project$.peek(), 0);
-    const unsubscribe = project$.onChange(({ value }) =>
-      schedulePreviews(value, UPDATE_DEBOUNCE_MS)
-    );
+    schedulePreviews(project$.peek());
+    const unsubscribe = project$.onChange(({ value }) => schedulePreviews(value));
     return () => {
       clearTimeout(timer);
       unsubscribe();
