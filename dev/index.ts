@@ -6,6 +6,7 @@ import { createElement } from 'react';
 import { mountControlsPanel } from './controlsPanel';
 import { createDevControls } from './devControls';
 import { createPreviewDevice } from './previewDevice';
+import { installTextFaces } from './stand-ins/browserTextFaces';
 import { installPhoneApis } from './stand-ins/phoneApis';
 
 async function startPreview(): Promise<void> {
@@ -13,6 +14,7 @@ async function startPreview(): Promise<void> {
     createPreviewDevice(),
     LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitAsset).uri }),
     installPhoneApis(),
+    installTextFaces(),
   ]);
   globalThis.devControls = createDevControls(device);
   if (new URLSearchParams(location.search).has('controls')) {
