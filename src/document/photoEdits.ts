@@ -33,10 +33,20 @@ export function getPhotoSource(photo: PhotoSource): PhotoSource {
   return { assetRef, sourceWidth, sourceHeight, subjectBox, faceBoxes };
 }
 
+/** A template's blurred backdrop is a copy of one frame's photo, so it changes with that photo. */
+function replaceBackdrop(project: Project, frame: PhotoFrame, source: PhotoSource): Project {
+  const { background, isBackgroundManual } = project;
+  if (isBackgroundManual || background.type !== 'photo' || background.value !== frame.assetRef) {
+    return project;
+  }
+  const { assetRef, sourceWidth, sourceHeight } = source;
+  return { ...project, background: { ...background, value: assetRef, sourceWidth, sourceHeight } };
+}
+
 /** Puts another photo in the frame, which keeps its geometry, style and adjustments. */
 export function replacePhoto(project: Project, frame: PhotoFrame, source: PhotoSource): Project {
   return updateFrame(
-    project,
+    replaceBackdrop(project, frame, source),
     cropToSubject({ ...frame, ...getPhotoSource(source), mirrored: false })
   );
 }

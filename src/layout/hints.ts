@@ -1,6 +1,6 @@
 import { getCanvasSize } from '@/document/canvas';
 import { getVisibleBox } from '@/document/crop';
-import { convertBoxesToCanvas, countDividers } from '@/document/faces';
+import { convertBoxesToCanvas, countDividers, uniteBoxes } from '@/document/faces';
 import { getSlideHeight } from '@/document/formats';
 import { EPSILON, getFrameBounds, intersectRects } from '@/document/geometry';
 import { MAX_SLIDE_COUNT } from '@/document/limits';
@@ -30,6 +30,18 @@ export function findWholePanoramaSlideCount(project: Project): number | null {
   return isCut && slideCount > project.slideCount && slideCount <= MAX_SLIDE_COUNT
     ? slideCount
     : null;
+}
+
+/** True when a format switch, swap or replacement left a template's frame unable to hold its faces. */
+export function hasFaceCutByTemplate(project: Project): boolean {
+  return (
+    project.templateId !== null &&
+    getPhotoFrames(project).some((frame) => {
+      const faces = uniteBoxes(frame.faceBoxes);
+      const { w, h } = getVisibleBox(frame);
+      return faces && !frame.isCropManual && Math.max(faces.w - w, faces.h - h) > EPSILON;
+    })
+  );
 }
 
 /** Returns the faces whose visible part lies on more than one slide. */

@@ -48,6 +48,17 @@ describe('replacePhoto', () => {
     });
   });
 
+  it.each([
+    [false, 'library://other.jpg'],
+    [true, 'library://travel-beach-cliff.jpg'],
+  ])('with isBackgroundManual %s, leaves a backdrop of %s', (isBackgroundManual, expectedValue) => {
+    const { assetRef: value, sourceWidth, sourceHeight } = smallFrame;
+    const background = { type: 'photo', value, sourceWidth, sourceHeight, blur: 100 } as const;
+    const project = createProject({ background, isBackgroundManual, frames: [smallFrame] });
+
+    expect(replacePhoto(project, smallFrame, source).background.value).toBe(expectedValue);
+  });
+
   it('discards the manual crop of the previous photo', () => {
     const frame = createPhotoFrame({ cropScale: 3, isCropManual: true });
 

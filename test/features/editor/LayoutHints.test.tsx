@@ -1,9 +1,10 @@
-import { createPhotoFrame, createProject } from '@test/builders';
+import { createPhotoFrame, createPhotoSource, createProject } from '@test/builders';
 import { selectFrame } from '@test/canvasActions';
-import { buildFromSources, buildLandscapes } from '@test/layout/layoutBuilders';
+import { addFaces, buildFromSources, buildLandscapes } from '@test/layout/layoutBuilders';
 import { pressButton, renderEditor } from '@test/renderApp';
 import { getSampleSource } from '@test/samplePhotos';
 import { screen } from '@testing-library/react-native';
+import { changeFormat } from '@/document/formatEdits';
 import type { Project } from '@/document/schema';
 
 const OFFER = 'Show the whole panorama?';
@@ -47,6 +48,26 @@ describe('whole panorama offer', () => {
     await renderEditor(buildLandscapes(1));
 
     expect(screen.queryByText(OFFER)).toBeNull();
+  });
+});
+
+describe('refit offer', () => {
+  const REFIT_OFFER = 'A face no longer fits its frame.';
+  const faceBoxes = [0.02, 0.88].map((x) => ({ x, y: 0.4, w: 0.1, h: 0.15 }));
+  const wall = buildFromSources(Array(4).fill(addFaces(createPhotoSource(), faceBoxes)));
+
+  it('is absent after Build', async () => {
+    await renderEditor(wall);
+
+    expect(screen.queryByText(REFIT_OFFER)).toBeNull();
+  });
+
+  it('fits the faces that a format switch cut', async () => {
+    await renderEditor(changeFormat(wall, 'story'));
+
+    await pressButton('Refit layout');
+
+    expect(screen.queryByText(REFIT_OFFER)).toBeNull();
   });
 });
 

@@ -5,7 +5,11 @@ import { type ReactNode, useState } from 'react';
 import { Notice } from '@/components/Notice';
 import type { Project } from '@/document/schema';
 import { useEditor } from '@/features/editor/useEditor';
-import { findDividedFaces, findWholePanoramaSlideCount } from '@/layout/hints';
+import {
+  findDividedFaces,
+  findWholePanoramaSlideCount,
+  hasFaceCutByTemplate,
+} from '@/layout/hints';
 import { changeSlideCount } from '@/layout/slideCountEdits';
 
 function listDividedFrameIds(project: Project): string[] {
@@ -16,6 +20,7 @@ function listDividedFrameIds(project: Project): string[] {
 export function LayoutHints({ isVisible }: { isVisible: boolean }): ReactNode {
   const { project$, applyEdit } = useEditor();
   const [isOfferDismissed, setIsOfferDismissed] = useState(false);
+  const [isRefitDismissed, setIsRefitDismissed] = useState(false);
   // A face that is on a divider when the editor opens was not put there by an edit.
   const [ignoredFrameIds, setIgnoredFrameIds] = useState(() =>
     listDividedFrameIds(project$.peek())
@@ -36,6 +41,20 @@ export function LayoutHints({ isVisible }: { isVisible: boolean }): ReactNode {
           onPress: () => applyEdit((current) => changeSlideCount(current, panoramaSlideCount)),
         }}
         onDismiss={() => setIsOfferDismissed(true)}
+      />
+    );
+  }
+
+  if (!isRefitDismissed && hasFaceCutByTemplate(project)) {
+    return (
+      <Notice
+        icon={ScanFace}
+        message="A face no longer fits its frame."
+        action={{
+          label: 'Refit layout',
+          onPress: () => applyEdit((current) => changeSlideCount(current, current.slideCount)),
+        }}
+        onDismiss={() => setIsRefitDismissed(true)}
       />
     );
   }
