@@ -17,3 +17,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// Screen tests run the whole app, whose decodes and thumbnails finish at any time. React would
+// warn about each of those updates for happening outside act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
