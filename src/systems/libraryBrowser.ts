@@ -5,7 +5,7 @@ import type { Album, PhotoAccess, PhotoLibrary } from '@/services/PhotoLibrary';
 
 const PAGE_SIZE = 120;
 
-export type LibraryStatus = 'loading' | 'undetermined' | 'denied' | 'failed' | 'empty' | 'ready';
+type LibraryStatus = 'loading' | 'undetermined' | 'denied' | 'failed' | 'empty' | 'ready';
 
 export interface LibraryState {
   status: LibraryStatus;

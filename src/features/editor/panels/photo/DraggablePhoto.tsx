@@ -23,7 +23,6 @@ export function DraggablePhoto({ assetRef, children, onRelease }: DraggablePhoto
   const gesture = useMemo(
     () =>
       Gesture.Pan()
-        .withTestId(`drag-${assetRef}`)
         .activateAfterLongPress(LONG_PRESS_DURATION_MS)
         .onStart(({ absoluteX, absoluteY }) => {
           'worklet';
