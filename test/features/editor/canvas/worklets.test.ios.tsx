@@ -76,6 +76,21 @@ describe('findWorkletErrors', () => {
     ]);
   });
 
+  it('reports a worklet that is declared after its caller', () => {
+    function onUpdate(): void {
+      'worklet';
+      getLimit();
+    }
+    function getLimit(): number {
+      'worklet';
+      return 1;
+    }
+
+    expect(findWorkletErrors({ onUpdate })).toEqual([
+      'onUpdate.getLimit is captured before its declaration',
+    ]);
+  });
+
   it('reports a captured observable', () => {
     const store = { count$: observablePrimitive(0) };
     const onUpdate = (): void => {
