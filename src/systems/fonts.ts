@@ -1,7 +1,6 @@
 import { type ObservablePrimitive, observablePrimitive, opaqueObject } from '@legendapp/state';
 import { type SkData, Skia, type SkTypeface } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
-import { loadAsync } from 'expo-font';
 import type { Frame, TextFace } from '@/document/schema';
 import type { TextStyle } from '@/document/textEdits';
 import type { SceneFonts } from '@/rendering/text/SceneFonts';
@@ -22,7 +21,6 @@ export interface FontStore {
 
 interface FontLoader {
   family: string;
-  source: number | string;
   loadData(): Promise<SkData>;
   loadTypeface(): Promise<SkTypeface>;
 }
@@ -52,7 +50,7 @@ function createFontLoader(family: string, source: number | string): FontLoader {
     }
     return typeface;
   });
-  return { family, source, loadData, loadTypeface };
+  return { family, loadData, loadTypeface };
 }
 
 export function createFontStore({
@@ -84,12 +82,8 @@ export function createFontStore({
   }
 
   const loadFaces = memoizeLoad(() => {
-    // No drawing waits for these. A failed read is repeated, and reported, when text needs the
-    // file. The second list lets React Native's own text use each face, for the Text panel.
-    void Promise.allSettled([
-      ...allLoaders.map(({ loadData }) => loadData()),
-      ...faceLoaders.map(({ family, source }) => loadAsync(family, source)),
-    ]);
+    // No drawing waits for this. A failed read is repeated, and reported, when text needs the file.
+    void Promise.allSettled(allLoaders.map(({ loadData }) => loadData()));
     return publishFonts(faceLoaders);
   });
 

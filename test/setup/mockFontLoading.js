@@ -1,4 +1,4 @@
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], loadAsync: async () => {} }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 // Skia's CanvasKit binding reads a URI with fetch, which cannot open the file URL of a font.
 jest.mock('@shopify/react-native-skia/lib/module/skia/web/JsiSkDataFactory', () => {
