@@ -85,6 +85,7 @@ export function mountControlsPanel(controls: DevControls, device: PreviewDevice)
       createSelect([true, false], billing.isStoreReachable, controls.setStoreReachable)
     ),
     createRow('Mail account exists', createSelect([true, false], true, controls.setMailAvailable)),
+    createRow('Keyboard height', createSelect([0, 200, 336], 0, controls.setKeyboardHeight)),
     createButton('Remove a library photo', () => removeNamedPhoto(controls)),
     createButton('Download saved slides', () => downloadSavedSlides(controls))
   );

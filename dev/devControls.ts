@@ -3,6 +3,7 @@ import type { FakeBilling } from '@test/fakes/FakeBilling';
 import type { FakePhotoLibrary } from '@test/fakes/FakePhotoLibrary';
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { PreviewDevice, PreviewServices } from './previewDevice';
+import { installKeyboard } from './stand-ins/browserKeyboard';
 
 export interface EncodedFile {
   fileName: string;
@@ -16,6 +17,8 @@ export interface DevControls
   sharePhotos(files: EncodedFile[]): Promise<void>;
   getSavedSlides(): Promise<EncodedFile[]>;
   setMailAvailable(isAvailable: boolean): void;
+  /** Shows a blank on-screen keyboard; 0 hides it. */
+  setKeyboardHeight(height: number): void;
   /** The stand-ins themselves, for tests that observe or delay a call. */
   services: PreviewServices;
 }
@@ -46,6 +49,7 @@ export function createDevControls({ services }: PreviewDevice): DevControls {
     setStoreReachable: billing.setStoreReachable,
     setMailAvailable: (isAvailable) =>
       mailComposer.setMailResult(isAvailable ? 'opened' : 'unavailable'),
+    setKeyboardHeight: installKeyboard(),
     services,
   };
 }

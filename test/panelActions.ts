@@ -5,15 +5,17 @@ import type { Project } from '@/document/schema';
 
 /** Starts a drag and moves through `offsets`, each measured from the slider's minimum. */
 export function moveSlider(label: string, offsets: number[]): void {
-  fireEvent(screen.getByLabelText(label), 'slidingStart');
+  fireEvent(screen.getByTestId(`slider-${label}`), 'slidingStart');
   for (const offset of offsets) {
-    fireEvent(screen.getByLabelText(label), 'valueChange', offset);
+    fireEvent(screen.getByTestId(`slider-${label}`), 'valueChange', offset);
   }
 }
 
 export async function dragSlider(label: string, offsets: number[]): Promise<void> {
   moveSlider(label, offsets);
-  await act(async () => fireEvent(screen.getByLabelText(label), 'slidingComplete', offsets.at(-1)));
+  await act(async () =>
+    fireEvent(screen.getByTestId(`slider-${label}`), 'slidingComplete', offsets.at(-1))
+  );
 }
 
 export async function pressSwatch(groupLabel: string, name: string): Promise<void> {

@@ -30,7 +30,16 @@
         /* biome-ignore lint/complexity/noImportantStyles: it overrides an inline style. */
         overflow: clip !important;
       }
+      #keyboard {
+        position: fixed;
+        inset: auto 0 0;
+        /* Without a GPU, Chromium blanks the wrong part of a canvas under an opaque element. */
+        background: #55555afe;
+        pointer-events: none;
+      }
       aside {
+        position: relative;
+        z-index: 1;
         display: flex;
         flex-direction: column;
         gap: 14px;

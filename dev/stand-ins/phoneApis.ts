@@ -2,7 +2,6 @@ import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
 import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { Roboto_600SemiBold } from '@expo-google-fonts/roboto/600SemiBold';
 import { Asset } from 'expo-asset';
-import { TextInput } from 'react-native';
 import { installDragScrollLock } from './dragScrollLock';
 
 const SYSTEM_FONT_ASSETS = {
@@ -13,8 +12,6 @@ const SYSTEM_FONT_ASSETS = {
 
 /** Supplies what a phone has and a browser may lack. */
 export async function installPhoneApis(): Promise<void> {
-  // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   // Haptics before the first tap would log a browser error.
   navigator.vibrate = () => true;
   // On a phone, touching the canvas does not blur a text field.

@@ -12,6 +12,8 @@ interface SegmentedControlProps<T extends string> {
   /** An option with an icon shows the icon alone. */
   options: readonly { value: T; label: string; icon?: LucideIcon }[];
   value: T;
+  /** Set it inside a row, where Yoga would let growing options fill the whole row. */
+  isContentSized?: boolean;
   className?: string;
   onChange(value: T): void;
 }
@@ -20,6 +22,7 @@ export function SegmentedControl<T extends string>({
   label,
   options,
   value,
+  isContentSized = false,
   className,
   onChange,
 }: SegmentedControlProps<T>): ReactNode {
@@ -37,7 +40,7 @@ export function SegmentedControl<T extends string>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            className="shrink grow py-1"
+            className={mergeClassNames('shrink py-1', !isContentSized && 'grow')}
             onPress={() => {
               playSelectionHaptic();
               onChange(option.value);

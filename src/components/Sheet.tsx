@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import { SPRING_CONFIG } from '@/theme/motion';
 import { useThemeColors } from '@/theme/ThemeProvider';
@@ -36,12 +36,14 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const colors = useThemeColors();
   const sheetRef = useRef<BottomSheet>(null);
+  // The sheet ignores a request to close that arrives before it has started to open.
+  const [hasStarted, setHasStarted] = useState(false);
 
   useEffect(() => {
-    if (!isOpen) {
+    if (hasStarted && !isOpen) {
       sheetRef.current?.forceClose();
     }
-  }, [isOpen]);
+  }, [hasStarted, isOpen]);
 
   return (
     <BottomSheet
@@ -55,19 +57,17 @@ export function Sheet({
       enablePanDownToClose
       enableContentPanningGesture={false}
       enableOverDrag={false}
-      keyboardBehavior="interactive"
-      keyboardBlurBehavior="restore"
-      android_keyboardInputMode="adjustPan"
       handleComponent={SheetHandle}
       backgroundComponent={null}
       style={{
         backgroundColor: colors['surface-raised'],
-        boxShadow: `0 0 0 1px ${colors.hairline}`,
+        boxShadow: `0 0 0 1px ${colors.separator}`,
         borderRadius: isDetached ? 24 : 0,
         borderTopLeftRadius: 24,
         borderTopRightRadius: 24,
         marginHorizontal: isDetached ? 1 : 0,
       }}
+      onAnimate={() => setHasStarted(true)}
       onClose={onClosed}
     >
       <BottomSheetView onLayout={onContentLayout}>{children}</BottomSheetView>

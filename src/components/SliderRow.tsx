@@ -1,7 +1,8 @@
 import Slider from '@react-native-community/slider';
 import { type ReactNode, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { Text } from '@/components/Text';
+import { clampValue } from '@/document/geometry';
 import { useThemeColors } from '@/theme/ThemeProvider';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { mergeClassNames } from '@/utils/mergeClassNames';
@@ -72,8 +73,24 @@ export function SliderRow({
     setDrag(null);
   }
 
+  // VoiceOver cannot adjust the native slider, so on iOS the row is the accessible control.
+  const voiceOverProps: ViewProps = {
+    accessible: true,
+    role: 'slider',
+    'aria-label': label,
+    'aria-valuetext': formatValue(value),
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction({ nativeEvent }) {
+      const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+      if (!disabled) {
+        onCommit(clampValue(value + step, minimum, maximum));
+      }
+    },
+  };
+
   return (
     <View
+      {...(Platform.OS === 'ios' && voiceOverProps)}
       aria-disabled={disabled}
       className={mergeClassNames('min-h-11 flex-row items-center gap-2', disabled && 'opacity-40')}
     >
@@ -81,6 +98,7 @@ export function SliderRow({
         {label}
       </Text>
       <Slider
+        testID={`slider-${label}`}
         aria-label={label}
         aria-valuemin={minimum}
         aria-valuemax={maximum}

@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
@@ -12,8 +11,6 @@ interface TextFieldProps extends TextInputProps {
   icon?: LucideIcon;
   trailing?: ReactNode;
   hasError?: boolean;
-  /** Required inside a sheet, so that the sheet rises with the keyboard. */
-  isInSheet?: boolean;
 }
 
 // The container's border shows focus, so the input draws no outline.
@@ -31,7 +28,6 @@ export function TextField({
   icon,
   trailing,
   hasError = false,
-  isInSheet = false,
   className,
   style,
   onFocus,
@@ -40,7 +36,6 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
   return (
     <View
       className={mergeClassNames(
@@ -51,7 +46,7 @@ export function TextField({
       )}
     >
       {icon && <Icon icon={icon} color="content-muted" size={18} />}
-      <Input
+      <TextInput
         aria-label={label}
         placeholderTextColor={colors['content-muted']}
         selectionColor={colors.accent}

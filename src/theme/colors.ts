@@ -9,7 +9,8 @@ const DARK_COLORS = {
   'accent-fill': '#0A6FE0',
   'on-accent': '#FFFFFF',
   danger: '#FF6B61',
-  hairline: 'rgba(255, 255, 255, 0.1)',
+  // Not `hairline`: on a phone, NativeWind reads `border-hairline` as a border width too.
+  separator: 'rgba(255, 255, 255, 0.1)',
 };
 
 export type ColorToken = keyof typeof DARK_COLORS;
@@ -30,6 +31,6 @@ export const THEME_COLORS: Record<ThemeName, ThemeColors> = {
     'accent-fill': '#0066CC',
     'on-accent': '#FFFFFF',
     danger: '#C62B20',
-    hairline: 'rgba(0, 0, 0, 0.1)',
+    separator: 'rgba(0, 0, 0, 0.1)',
   },
 };

@@ -41,7 +41,6 @@ export function HexField({ color, onPreview, onCommit }: ColorInputProps): React
   return (
     <View className="flex-1 gap-1">
       <TextField
-        isInSheet
         label="Hex color"
         placeholder="#RRGGBB"
         value={draft?.text ?? color.toUpperCase()}

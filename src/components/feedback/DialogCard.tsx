@@ -20,7 +20,7 @@ export function DialogCard({ title, children }: { title: string; children: React
         aria-label={title}
         initial={{ opacity: 0, scale: 0.94 }}
         animate={{ opacity: 1, scale: 1 }}
-        className="w-full max-w-[340px] shrink overflow-hidden rounded-sheet border border-hairline bg-surface-raised"
+        className="w-full max-w-[340px] shrink overflow-hidden rounded-sheet border border-separator bg-surface-raised"
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 p-5">
           <Text role="heading" variant="heading" className="text-center">

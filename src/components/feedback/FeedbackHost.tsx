@@ -23,7 +23,11 @@ export function FeedbackHost({ children }: { children: ReactNode }): ReactNode {
         {children}
       </View>
       {overlay && (
-        <View className="absolute inset-0" onAccessibilityEscape={cancelOverlay}>
+        <View
+          collapsable={false}
+          className="absolute inset-0"
+          onAccessibilityEscape={cancelOverlay}
+        >
           <Backdrop
             opacity={overlay.kind === 'menu' ? 0.2 : 0.6}
             onPress={overlay.kind === 'prompt' ? undefined : cancelOverlay}

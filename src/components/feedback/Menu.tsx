@@ -39,7 +39,7 @@ export function Menu({ request: { anchor, items }, onClose }: MenuProps): ReactN
     <MotionView
       initial={{ opacity: 0, y: isBelowAnchor ? -GAP : GAP }}
       animate={{ opacity: 1, y: 0 }}
-      className="absolute rounded-card border border-hairline bg-surface-raised"
+      className="absolute rounded-card border border-separator bg-surface-raised"
       style={{ ...FLOATING_SHADOW, ...verticalStyle, left, width: MENU_WIDTH }}
     >
       <ScrollView role="menu" contentContainerClassName="py-1.5">

@@ -49,7 +49,7 @@ export function Toast({ request, onDismiss }: ToastProps): ReactNode {
         role="status"
         initial={{ opacity: 0, y: -12 }}
         animate={{ opacity: 1, y: 0 }}
-        className="min-h-12 max-w-full flex-row items-center rounded-sheet border border-hairline bg-surface-raised pr-2 pl-4"
+        className="min-h-12 max-w-full flex-row items-center rounded-sheet border border-separator bg-surface-raised pr-2 pl-4"
         style={FLOATING_SHADOW}
       >
         <Icon {...TONE_ICONS[tone]} size={20} />

@@ -33,7 +33,7 @@ export function PickerFooter({ selection, build }: PickerFooterProps): ReactNode
   return (
     <View
       className={mergeClassNames(
-        'border-hairline border-t bg-surface-raised pt-2.5',
+        'border-separator border-t bg-surface-raised pt-2.5',
         isSingleRow ? 'flex-row items-center gap-4' : 'gap-2.5'
       )}
       // The bar's background extends under the side insets that the screen pads.
@@ -60,6 +60,7 @@ export function PickerFooter({ selection, build }: PickerFooterProps): ReactNode
           label="Format"
           options={FORMAT_OPTIONS}
           value={format}
+          isContentSized
           className="shrink"
           onChange={setFormat}
         />
@@ -67,7 +68,7 @@ export function PickerFooter({ selection, build }: PickerFooterProps): ReactNode
           label="Build"
           disabled={!hasSelection}
           isBusy={progress !== null}
-          className={mergeClassNames('min-h-[46px] grow px-3', isSingleRow && 'min-w-32')}
+          className={mergeClassNames('min-h-[46px] px-3', isSingleRow ? 'min-w-32' : 'grow')}
           onPress={() => build.startBuild(selection.assetRefs$.peek(), format)}
         />
       </View>

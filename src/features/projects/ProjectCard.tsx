@@ -42,7 +42,7 @@ export const ProjectCard = memo(function ProjectCard({
       >
         <View>
           <ProjectThumbnail project={project} className="aspect-[4/5] w-full rounded-xl" />
-          <View className="absolute inset-0 rounded-xl border border-hairline" />
+          <View className="absolute inset-0 rounded-xl border border-separator" />
         </View>
         <Text numberOfLines={1} className="mt-2 mr-8 font-semibold">
           {project.name}

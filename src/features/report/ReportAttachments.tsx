@@ -25,7 +25,7 @@ export function ReportAttachments(): ReactNode {
         </Text>
       </View>
       {errorSummary !== null && (
-        <View className="border-hairline border-t px-4 pb-3">
+        <View className="border-separator border-t px-4 pb-3">
           <View className="-mr-2 flex-row items-center justify-between">
             <Text className="shrink">Error details</Text>
             <Button

@@ -50,7 +50,7 @@ export function PrivacyScreen(): ReactNode {
     <FormScreen title="Privacy" subtitle="No account, no ads and no analytics.">
       <SettingsGroup>
         {TOPICS.map(({ icon, title, text }) => (
-          <View key={title} className="flex-row gap-3 border-hairline border-t p-4">
+          <View key={title} className="flex-row gap-3 border-separator border-t p-4">
             <Icon icon={icon} color="accent" />
             <View className="flex-1 gap-1">
               <Text role="heading" variant="body" className="font-semibold">

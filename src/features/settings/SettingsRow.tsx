@@ -28,7 +28,7 @@ export function SettingsRow({
       aria-label={label}
       aria-busy={isBusy}
       accessibilityHint={detail}
-      className="min-h-[52px] flex-row items-center gap-3 border-hairline border-t px-4 py-2"
+      className="min-h-[52px] flex-row items-center gap-3 border-separator border-t px-4 py-2"
       {...props}
     >
       {icon && <Icon icon={icon} color="content-muted" size={20} />}

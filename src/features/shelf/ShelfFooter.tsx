@@ -14,7 +14,7 @@ export function ShelfFooter({ selectedCount, onUsePhotos }: ShelfFooterProps): R
   const { bottom, left, right } = useSafeAreaInsets();
   return (
     <View
-      className="border-hairline border-t bg-surface-raised"
+      className="border-separator border-t bg-surface-raised"
       style={{ paddingBottom: bottom, marginLeft: -left, marginRight: -right }}
     >
       <View

@@ -30,6 +30,7 @@ export function SampleScene({ viewportWidth, slideWidth, gutter }: SampleScenePr
         snapToInterval={interval}
         decelerationRate="fast"
         scrollEventThrottle={32}
+        className="grow-0"
         contentContainerStyle={{ paddingHorizontal: gutter }}
         onScroll={({ nativeEvent }) => {
           const progress = clampValue(nativeEvent.contentOffset.x / Math.max(maxOffset, 1), 0, 1);

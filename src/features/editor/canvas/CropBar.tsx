@@ -34,7 +34,7 @@ export function CropBar(): ReactNode {
   return (
     <>
       {!isSliderInline && (
-        <View className="mx-4 mb-3 rounded-full border border-hairline bg-surface-raised px-4">
+        <View className="mx-4 mb-3 rounded-full border border-separator bg-surface-raised px-4">
           <CropZoomSlider frame={frame} />
         </View>
       )}

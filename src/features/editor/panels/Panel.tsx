@@ -23,7 +23,7 @@ const MIN_PANEL_HEIGHT = 108;
 /** The least height that a panel leaves to the canvas, as a share of the height they divide. */
 const CANVAS_SHARES = {
   controls: { idle: 0.36, typing: 0.5 },
-  list: { idle: 0.36, typing: 0.2 },
+  list: { idle: 0.36, typing: 0 },
   modal: { idle: 0, typing: 0 },
 };
 
@@ -73,6 +73,7 @@ export function Panel({
     <View
       role="dialog"
       aria-label={title}
+      collapsable={false}
       style={{
         maxHeight,
         height: variant === 'list' ? maxHeight : undefined,

@@ -16,6 +16,7 @@ import { TextPanel } from '@/features/editor/panels/text/TextPanel';
 import { SlidesPanel } from '@/features/editor/slides/SlidesPanel';
 import { useEditor } from '@/features/editor/useEditor';
 import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import type { PanelId } from '@/systems/editor';
 
 const PANELS: Record<PanelId, ComponentType> = {
@@ -44,6 +45,7 @@ export function PanelHost({ onHeightChange }: { onHeightChange(height: number): 
   const editor = useEditor();
   const activePanel = useValue(editor.activePanel$);
   const { placement, width, right, bottom } = useEditorMetrics().panel;
+  const keyboardHeight = useKeyboardHeight();
   const [displayed, setDisplayed] = useState<DisplayedPanel | null>(null);
 
   if (activePanel === null && displayed?.isOpen) {
@@ -79,7 +81,8 @@ export function PanelHost({ onHeightChange }: { onHeightChange(height: number): 
           key={displayed.sheetKey}
           isOpen={displayed.isOpen}
           isDetached={placement !== 'sheet'}
-          bottomInset={bottom}
+          // The library's own keyboard handling keeps a stale screen height after a fold.
+          bottomInset={Math.max(bottom, keyboardHeight)}
           onContentLayout={({ nativeEvent }) =>
             onHeightChange(nativeEvent.layout.height + SHEET_HANDLE_HEIGHT)
           }

@@ -11,8 +11,9 @@ export function DockBar({ label, className, ...props }: ViewProps & { label: str
     <View
       role="toolbar"
       aria-label={label}
+      collapsable={false}
       className={mergeClassNames(
-        'flex-row items-center border-hairline bg-surface-raised',
+        'flex-row items-center border-separator bg-surface-raised',
         isToolbarFloating ? 'max-w-[98%] self-center rounded-full border' : 'border-t',
         className
       )}

@@ -51,7 +51,7 @@ function FrameActions({ frame }: { frame: Frame }): ReactNode {
       animate={{ opacity: 1, y: 0 }}
       className={mergeClassNames(
         'h-14 flex-row items-center justify-evenly',
-        isFloating && 'rounded-[22px] border border-hairline bg-surface-raised'
+        isFloating && 'rounded-[22px] border border-separator bg-surface-raised'
       )}
       style={{ ...(isFloating && FLOATING_SHADOW), width }}
     >

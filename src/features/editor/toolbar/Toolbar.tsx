@@ -36,10 +36,11 @@ export function Toolbar(): ReactNode {
   const { isToolbarFloating } = useEditorMetrics();
   return (
     <DockBar label="Tools" className={isToolbarFloating ? 'pr-2.5 pl-4' : 'pr-3 pl-1'}>
-      <View className="shrink grow">
+      <View className={isToolbarFloating ? 'shrink' : 'shrink grow'}>
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
+          className="grow-0"
           contentContainerClassName="pr-2"
         >
           {TOOLS.map(({ panelId, label, icon }) => (

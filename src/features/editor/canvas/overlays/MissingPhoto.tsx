@@ -82,7 +82,7 @@ export function MissingPhoto({
       <Touchable
         aria-label="Replace photo"
         accessibilityHint={message}
-        className="min-h-11 min-w-11 max-w-full items-center justify-center rounded-card border border-hairline bg-surface-raised p-2.5"
+        className="min-h-11 min-w-11 max-w-full items-center justify-center rounded-card border border-separator bg-surface-raised p-2.5"
         onPress={openReplacePanel}
       >
         <Icon icon={icon} size={20} color="content-muted" />

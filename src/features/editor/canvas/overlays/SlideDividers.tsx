@@ -26,7 +26,7 @@ export function SlideDividers({ viewport, canvasSize, colors }: SlideDividersPro
   );
   return (
     <>
-      <Points mode="lines" points={outline} strokeWidth={1} color={colors.hairline} />
+      <Points mode="lines" points={outline} strokeWidth={1} color={colors.separator} />
       <ContrastLines segments={dividers} />
     </>
   );

@@ -63,7 +63,7 @@ export const TemplateTile = memo(function TemplateTile({
             className="rounded-thumbnail"
           />
         )}
-        <View className="pointer-events-none absolute inset-0 rounded-thumbnail border border-hairline" />
+        <View className="pointer-events-none absolute inset-0 rounded-thumbnail border border-separator" />
         {isSelected && <SelectionRing />}
       </View>
       <Text

@@ -35,7 +35,7 @@ export function SavedStrip({ document, savedIndexes }: SavedStripProps): ReactNo
               width={width}
               className="rounded-thumbnail"
             />
-            <View className="absolute inset-0 rounded-thumbnail border border-hairline" />
+            <View className="absolute inset-0 rounded-thumbnail border border-separator" />
             {savedIndexes.length > 1 && (
               <View className="absolute top-1.5 right-1.5 h-6 w-6 items-center justify-center rounded-full border-[1.5px] border-white bg-accent-fill">
                 <Text variant="label" className="font-semibold text-on-accent">

@@ -39,7 +39,7 @@ export function SlideCheckbox({
     >
       <View>
         <SceneThumbnail {...thumbnailProps} className="rounded-thumbnail" />
-        <View className="absolute inset-0 rounded-thumbnail border border-hairline" />
+        <View className="absolute inset-0 rounded-thumbnail border border-separator" />
         {status === 'checked' && (
           <>
             <SelectionRing />

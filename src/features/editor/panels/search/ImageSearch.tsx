@@ -72,7 +72,6 @@ export function ImageSearch({ kind, onDownloaded }: ImageSearchProps): ReactNode
   return (
     <>
       <TextField
-        isInSheet
         icon={Search}
         label={fieldLabel}
         placeholder={fieldLabel}

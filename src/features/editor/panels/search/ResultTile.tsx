@@ -64,7 +64,7 @@ export function ResultTile({
         className={mergeClassNames(
           'flex-1 overflow-hidden rounded-thumbnail',
           needsContrast ? 'bg-content-muted' : 'bg-control',
-          isSticker ? 'p-2' : 'border border-hairline'
+          isSticker ? 'p-2' : 'border border-separator'
         )}
       >
         <Image

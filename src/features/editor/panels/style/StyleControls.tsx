@@ -65,7 +65,7 @@ export function StyleControls({ photo, onPreview, onOpenPicker }: StyleControlsP
           label="Border style"
           options={BORDER_STYLES}
           value={borderStyle}
-          className="min-w-36"
+          isContentSized
           onChange={(value) => commitValues(getBorderStyleValues(photo, value))}
         />
         <ApplyToAllButton

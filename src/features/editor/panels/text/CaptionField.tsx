@@ -33,7 +33,6 @@ export function CaptionField({ text, ...props }: CaptionFieldProps): ReactNode {
   );
   return (
     <TextField
-      isInSheet
       multiline
       disableFullscreenUI
       label="Text"

@@ -89,6 +89,7 @@ export function TextStyleControls({
       {renderSwatchRow('color', color)}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <SegmentedControl
+          isContentSized
           label="Alignment"
           options={ALIGNMENTS}
           value={align}
