@@ -41,7 +41,7 @@ export async function loadWholeResources(
 ): Promise<SceneResources> {
   const bitmaps = new Map<string, Bitmap[]>();
   for (const job of planDecodeJobs(document, createRange(document.slideCount))) {
-    const region = { ...job.region, window: { x: 0, y: 0, ...job.region.scaledSize } };
+    const region = { ...job.region, clipRect: { x: 0, y: 0, ...job.region.scaledSize } };
     const image = await decodeImage(services, region, region.sourceSize);
     bitmaps.set(job.layerId, [{ image, region, sampling: job.sampling }]);
   }

@@ -39,7 +39,7 @@ function drawBlurredImage(
   const blurFilter = Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp);
   const blurPaint = Skia.Paint();
   blurPaint.setImageFilter(blurFilter);
-  const image = rasterizeImage(bitmap.region.window, (blurCanvas) =>
+  const image = rasterizeImage(bitmap.region.clipRect, (blurCanvas) =>
     blurCanvas.drawImage(bitmap.image, 0, 0, blurPaint)
   );
   drawBitmaps(canvas, [{ ...bitmap, image, sampling: 'linear' }], layer.imageRect, paint);

@@ -41,10 +41,10 @@ function getRegionRect(region: ImageRegion, imageRect: Rect): Rect {
   const scaleX = imageRect.width / region.scaledSize.width;
   const scaleY = imageRect.height / region.scaledSize.height;
   return {
-    x: imageRect.x + region.window.x * scaleX,
-    y: imageRect.y + region.window.y * scaleY,
-    width: region.window.width * scaleX,
-    height: region.window.height * scaleY,
+    x: imageRect.x + region.clipRect.x * scaleX,
+    y: imageRect.y + region.clipRect.y * scaleY,
+    width: region.clipRect.width * scaleX,
+    height: region.clipRect.height * scaleY,
   };
 }
 
@@ -66,7 +66,7 @@ export function drawBitmaps(
     }
     // drawImageRect ignores mipmaps on iOS and Android; drawImage under a transform uses them.
     canvas.translate(rect.x, rect.y);
-    canvas.scale(rect.width / region.window.width, rect.height / region.window.height);
+    canvas.scale(rect.width / region.clipRect.width, rect.height / region.clipRect.height);
     if (sampling === 'cubic') {
       canvas.drawImageCubic(image, 0, 0, CATMULL_ROM.B, CATMULL_ROM.C, paint);
     } else {

@@ -93,7 +93,7 @@ export function getWholeRegion(layer: ImageLayer, longSide: number): ImageRegion
     width: Math.max(Math.round(sourceSize.width * scale), 1),
     height: Math.max(Math.round(sourceSize.height * scale), 1),
   };
-  return { assetRef, sourceSize, scaledSize, window: { x: 0, y: 0, ...scaledSize } };
+  return { assetRef, sourceSize, scaledSize, clipRect: { x: 0, y: 0, ...scaledSize } };
 }
 
 /** Returns the local bounds of the part of a frame that lies inside `viewRect`. */
@@ -125,18 +125,18 @@ export function getVisibleRegion(
   }
   const scaleX = scaledSize.width / imageRect.width;
   const scaleY = scaledSize.height / imageRect.height;
-  const paddedWindow = {
+  const paddedRect = {
     x: Math.floor((visibleRect.x - imageRect.x) * scaleX) - REGION_OVERLAP,
     y: Math.floor((visibleRect.y - imageRect.y) * scaleY) - REGION_OVERLAP,
     width: Math.ceil(visibleRect.width * scaleX) + 2 * REGION_OVERLAP,
     height: Math.ceil(visibleRect.height * scaleY) + 2 * REGION_OVERLAP,
   };
-  const clampedWindow = intersectRects(paddedWindow, { x: 0, y: 0, ...scaledSize });
-  return clampedWindow && { assetRef, sourceSize, scaledSize, window: clampedWindow };
+  const clipRect = intersectRects(paddedRect, { x: 0, y: 0, ...scaledSize });
+  return clipRect && { assetRef, sourceSize, scaledSize, clipRect };
 }
 
 export function getRegionByteCount(region: ImageRegion): number {
-  return region.window.width * region.window.height * 4;
+  return region.clipRect.width * region.clipRect.height * 4;
 }
 
 export function getTotalByteCount(items: { region: ImageRegion }[]): number {

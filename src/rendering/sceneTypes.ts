@@ -26,12 +26,12 @@ export interface LiveAdjustment {
   values: Partial<Pick<PhotoFrame, 'filterIntensity' | 'warmth'>>;
 }
 
-/** The pixels inside `window` once the upright image is scaled to `scaledSize`. All are integers. */
+/** The pixels inside `clipRect` once the upright image is scaled to `scaledSize`. All are integers. */
 export interface ImageRegion {
   assetRef: string;
   sourceSize: Size;
   scaledSize: Size;
-  window: Rect;
+  clipRect: Rect;
 }
 
 export interface Bitmap {

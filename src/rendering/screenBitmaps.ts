@@ -42,7 +42,7 @@ export interface ScreenResolution {
 
 function getDetailRegion(layer: ImageLayer, viewRect: Rect, longSide: number): ImageRegion | null {
   const region = getVisibleRegion(layer, viewRect, getWholeRegion(layer, longSide).scaledSize);
-  return region && Math.max(region.window.width, region.window.height) > MAX_TEXTURE_SIDE
+  return region && Math.max(region.clipRect.width, region.clipRect.height) > MAX_TEXTURE_SIDE
     ? getDetailRegion(layer, viewRect, longSide * 0.9)
     : region;
 }
@@ -62,14 +62,25 @@ function getLayerRequests(layer: ImageLayer, viewRect: Rect, scale: number): Bit
   return region ? [whole, { layerId: layer.id, region, isDetail: true }] : [whole];
 }
 
-/** Returns the bitmaps that show `document` as sharply as the screen and the memory limit allow. */
+/** Returns the horizontal gap between a layer and `rect`, or 0 when they overlap. */
+function getLayerDistance(layer: ImageLayer, rect: Rect): number {
+  const { x, width } = getFrameBounds(layer.placement);
+  return Math.max(x - (rect.x + rect.width), rect.x - (x + width), 0);
+}
+
+/**
+ * Returns the bitmaps that show `document` as sharply as the screen and the memory limit allow,
+ * nearest to the visible slides first.
+ */
 export function getBitmapRequests(
   document: SceneDocument,
   { pixelsPerSlide, visibleSlideRange = getFullSlideRange(document) }: ScreenResolution
 ): BitmapRequest[] {
-  const layers = getImageLayers(document);
-  // Half a slide on each side is already sharp when a pan starts.
   const visibleRect = getSlideRangeRect(document.format, visibleSlideRange);
+  const layers = getImageLayers(document).sort(
+    (first, second) => getLayerDistance(first, visibleRect) - getLayerDistance(second, visibleRect)
+  );
+  // Half a slide on each side is already sharp when a pan starts.
   const viewRect = expandRect(visibleRect, SLIDE_WIDTH_PX / 2, 0);
 
   function fitRequests(scale: number): BitmapRequest[] {

@@ -31,14 +31,16 @@ function getOverflowPx(frame: Frame): number {
   return frame.kind === 'photo' && frame.shadowIntensity > 0 ? SHADOW_OVERFLOW_PX : 0;
 }
 
+/** Returns the area that a frame can draw in, in export pixels. */
+export function getDrawnBounds(frame: Frame): Rect {
+  const overflow = getOverflowPx(frame);
+  return expandRect(getFrameBounds(getPixelPlacement(frame)), overflow, overflow);
+}
+
 /** Returns the document with only the frames that can draw inside `range`. */
 export function cullDocument(document: SceneDocument, range: SlideRange): SceneDocument {
   const { format, slideCount, background } = document;
   const viewRect = getSlideRangeRect(format, range);
-  const frames = document.frames.filter((frame) => {
-    const overflow = getOverflowPx(frame);
-    const bounds = getFrameBounds(getPixelPlacement(frame));
-    return intersectRects(expandRect(bounds, overflow, overflow), viewRect) !== null;
-  });
+  const frames = document.frames.filter((frame) => intersectRects(getDrawnBounds(frame), viewRect));
   return { format, slideCount, background, frames };
 }

@@ -19,8 +19,8 @@ export interface PhotoDecoder {
   /**
    * Decodes `region` of the original, in upright source pixels (fractions allowed), to
    * `outputSize`, in whole pixels. Callers never ask for more pixels than the region has.
-   * Callers derive `region` from a whole-pixel window of the photo scaled to a whole-pixel size,
-   * so an implementation can scale the photo once and cut that window out exactly.
+   * Callers derive `region` from a whole-pixel rectangle of the photo scaled to a whole-pixel size,
+   * so an implementation can scale the photo once and cut that rectangle out exactly.
    */
   decodeRegion(uri: string, region: Rect, outputSize: Size): Promise<DecodedPixels>;
 }

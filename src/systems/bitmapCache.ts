@@ -33,6 +33,8 @@ export interface BitmapCache {
    * stay valid until the returned unsubscribe function is called.
    */
   subscribeToBitmaps(requests: BitmapRequest[], listener: Subscription['listener']): () => void;
+  /** Returns a request for a larger bitmap that is cached or loading, or else `request`. */
+  reuseLargerBitmap(request: BitmapRequest): BitmapRequest;
   getCachedAssetRefs(): string[];
   /** Decodes the failed entries again, and every entry of `changedAssetRefs`. */
   reloadBitmaps(changedAssetRefs: string[]): void;
@@ -97,13 +99,16 @@ export function createBitmapCache(
     return entry;
   }
 
-  /** Returns the sharpest other size of a loading entry, to draw in the meantime. */
-  function findFallbackEntry({ region, isDetail }: Entry): Entry | undefined {
+  /** Returns the entries for every size of the requested image, smallest first. */
+  function listSizeEntries({ region, isDetail }: BitmapRequest): Entry[] {
     return [...entries.values()]
-      .filter((other) => other.bitmap && other.isDetail === isDetail)
-      .filter((other) => other.region.assetRef === region.assetRef)
-      .sort((first, second) => first.region.scaledSize.width - second.region.scaledSize.width)
-      .at(-1);
+      .filter((other) => other.region.assetRef === region.assetRef && other.isDetail === isDetail)
+      .sort((first, second) => first.region.scaledSize.width - second.region.scaledSize.width);
+  }
+
+  /** Returns the sharpest decoded size, to draw while the requested one loads. */
+  function findFallbackEntry(request: BitmapRequest): Entry | undefined {
+    return listSizeEntries(request).findLast((entry) => entry.bitmap);
   }
 
   function refreshSubscription(subscription: Subscription): void {
@@ -111,7 +116,7 @@ export function createBitmapCache(
     const results = subscription.requests.map((request) => {
       const entry = requestEntry(request);
       const isLoading = !entry.bitmap && !entry.errorCode;
-      const drawnEntry = (isLoading && findFallbackEntry(entry)) || entry;
+      const drawnEntry = (isLoading && findFallbackEntry(request)) || entry;
       subscription.usedEntries.push(entry, drawnEntry);
       return { request, isLoading, bitmap: drawnEntry.bitmap, errorCode: entry.errorCode };
     });
@@ -132,6 +137,11 @@ export function createBitmapCache(
         // A view that changes its requests subscribes again first, and so keeps its bitmaps.
         queueMicrotask(evictUnusedEntries);
       };
+    },
+    reuseLargerBitmap(request) {
+      const { width } = request.region.scaledSize;
+      const entry = listSizeEntries(request).find(({ region }) => region.scaledSize.width >= width);
+      return entry && !request.isDetail ? { ...request, region: entry.region } : request;
     },
     getCachedAssetRefs: () => [...entries.values()].map(({ region }) => region.assetRef),
     reloadBitmaps(changedAssetRefs) {

@@ -24,10 +24,10 @@ function getFileRect(region: ImageRegion, fileSize: Size): Rect {
   const scaleX = fileSize.width / coverWidth;
   const scaleY = fileSize.height / coverHeight;
   return {
-    x: (region.window.x + Math.floor((coverWidth - scaledSize.width) / 2)) * scaleX,
-    y: (region.window.y + Math.floor((coverHeight - scaledSize.height) / 2)) * scaleY,
-    width: region.window.width * scaleX,
-    height: region.window.height * scaleY,
+    x: (region.clipRect.x + Math.floor((coverWidth - scaledSize.width) / 2)) * scaleX,
+    y: (region.clipRect.y + Math.floor((coverHeight - scaledSize.height) / 2)) * scaleY,
+    width: region.clipRect.width * scaleX,
+    height: region.clipRect.height * scaleY,
   };
 }
 
@@ -38,7 +38,7 @@ export async function decodeImage(
   fileSize: Size
 ): Promise<SkImage> {
   const { assetRef } = region;
-  const { width, height } = region.window;
+  const { width, height } = region.clipRect;
   const pixels = await services.photoDecoder.decodeRegion(
     getAssetUri(services, assetRef),
     getFileRect(region, fileSize),

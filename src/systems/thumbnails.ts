@@ -24,7 +24,10 @@ export interface ThumbnailStore {
   clearCachedUris(): void;
 }
 
-export function createThumbnailStore({ subscribeToBitmaps }: BitmapCache): ThumbnailStore {
+export function createThumbnailStore({
+  subscribeToBitmaps,
+  reuseLargerBitmap,
+}: BitmapCache): ThumbnailStore {
   /** Oldest first. */
   const cachedUris = new Map<string, string>();
   const limitRender = pLimit(1);
@@ -33,7 +36,10 @@ export function createThumbnailStore({ subscribeToBitmaps }: BitmapCache): Thumb
     const { document, range, widthPx } = view;
     const fonts = await loadDocumentFonts(fontStore, document);
     const pixelsPerSlide = widthPx / (range.endIndex - range.startIndex + 1);
-    const requests = getBitmapRequests(document, { pixelsPerSlide, visibleSlideRange: range });
+    // Reducing the editor's bitmap is much faster than decoding the original again.
+    const requests = getBitmapRequests(document, { pixelsPerSlide, visibleSlideRange: range }).map(
+      reuseLargerBitmap
+    );
     let unsubscribe: (() => void) | undefined;
     try {
       const { bitmaps, assetErrors } = await new Promise<BitmapSnapshot>((resolve) => {

@@ -84,7 +84,18 @@ describe('getBitmapRequests', () => {
       visibleSlideRange,
     });
 
-    expect(requests.map(({ region }) => region.window.width)).toEqual([2048, 512]);
+    expect(requests.map(({ region }) => region.clipRect.width)).toEqual([2048, 512]);
+  });
+
+  it('asks for the photos nearest to the visible slides first', () => {
+    const frames = [0.5, 3.5, 6.5].map((x) => createPhotoFrame({ id: `photo-${x}`, x }));
+
+    const requests = getBitmapRequests(createProject({ slideCount: 7, frames }), {
+      pixelsPerSlide: 1080,
+      visibleSlideRange: { startIndex: 6, endIndex: 6 },
+    });
+
+    expect(requests.map(({ layerId }) => layerId)).toEqual(['photo-6.5', 'photo-3.5', 'photo-0.5']);
   });
 
   it('adds the visible part of a very wide photo at screen resolution', () => {
@@ -97,7 +108,7 @@ describe('getBitmapRequests', () => {
 
     expect(requests[1].region).toMatchObject({
       scaledSize: { width: 6144 },
-      window: { x: 0, width: 2572 },
+      clipRect: { x: 0, width: 2572 },
     });
   });
 
@@ -106,7 +117,7 @@ describe('getBitmapRequests', () => {
 
     const requests = getBitmapRequests(createProject({ frames }), { pixelsPerSlide: 9000 });
 
-    expect(Math.max(...requests.map(({ region }) => region.window.width))).toBeLessThanOrEqual(
+    expect(Math.max(...requests.map(({ region }) => region.clipRect.width))).toBeLessThanOrEqual(
       4096
     );
   });
@@ -209,6 +220,15 @@ describe('after a library change', () => {
 
     expect(decodeRegion).toHaveBeenCalledTimes(1);
   });
+});
+
+it('draws a thumbnail from the bitmap of an open view', async () => {
+  await openView(project, 1080).waitUntilLoaded();
+  const decodeRegion = jest.spyOn(services.photoDecoder, 'decodeRegion');
+
+  await renderProjectThumbnail({ images, fonts: createFontStore(services) }, project);
+
+  expect(decodeRegion).not.toHaveBeenCalled();
 });
 
 it('renders slide 1 as the project thumbnail', async () => {

@@ -7,6 +7,7 @@ import { recordPicture } from '@/rendering/drawing';
 import { LiveImageNode } from '@/rendering/nodes/LiveImageNode';
 import { LiveTextNode } from '@/rendering/nodes/LiveTextNode';
 import type { Bitmap, LiveAdjustment } from '@/rendering/sceneTypes';
+import { getDrawnBounds } from '@/rendering/slideRange';
 import type { SceneFonts } from '@/rendering/text/SceneFonts';
 
 interface FrameNodeProps {
@@ -30,5 +31,10 @@ export const FrameNode = memo(function FrameNode({
   if (frame.kind !== 'text' && (liveFrame || liveAdjustment)) {
     return <LiveImageNode frame={frame} {...imageProps} />;
   }
-  return <Picture picture={recordPicture((canvas) => drawFrame(canvas, frame, bitmaps, fonts))} />;
+  // The bounds let Skia skip a frame that is out of view.
+  const picture = recordPicture(
+    (canvas) => drawFrame(canvas, frame, bitmaps, fonts),
+    getDrawnBounds(frame)
+  );
+  return <Picture picture={picture} />;
 });
