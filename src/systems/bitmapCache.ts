@@ -52,8 +52,15 @@ export function createBitmapCache(
     return [...subscriptions].some(({ usedEntries }) => usedEntries.includes(entry));
   }
 
-  function removeEntry({ key, bitmap }: Entry): void {
-    entries.delete(key);
+  function isEntryCurrent(entry: Entry): boolean {
+    return entries.get(entry.key) === entry;
+  }
+
+  function removeEntry(entry: Entry): void {
+    const { key, bitmap } = entry;
+    if (isEntryCurrent(entry)) {
+      entries.delete(key);
+    }
     if (bitmap) {
       setTimeout(() => bitmap.image.dispose(), DISPOSAL_DELAY_MS);
     }
@@ -84,6 +91,10 @@ export function createBitmapCache(
       entry.bitmap = { image: await decodeRegion(region), region, sampling: 'linear' };
     } catch (error) {
       entry.errorCode = getErrorCode(error);
+    }
+    // The photo changed during the decode.
+    if (!isEntryCurrent(entry)) {
+      removeEntry(entry);
     }
     subscriptions.forEach(refreshSubscription);
     evictUnusedEntries();
@@ -145,7 +156,7 @@ export function createBitmapCache(
     },
     getCachedAssetRefs: () => [...entries.values()].map(({ region }) => region.assetRef),
     reloadBitmaps(changedAssetRefs) {
-      getSettledEntries()
+      [...entries.values()]
         .filter(({ region, errorCode }) => errorCode || changedAssetRefs.includes(region.assetRef))
         .forEach(removeEntry);
       subscriptions.forEach(refreshSubscription);

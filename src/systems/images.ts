@@ -17,14 +17,16 @@ export interface ImageStore extends Pick<BitmapCache, 'subscribeToBitmaps'> {
 export function createImageStore(services: ImageServices): ImageStore {
   const libraryRevision$ = observablePrimitive(0);
   /** Each file's header at the time of its cached bitmaps. */
-  const assetInfos = new Map<string, PhotoInfo>();
+  const assetInfos = new Map<string, Promise<PhotoInfo>>();
   const limitValidation = pLimit(1);
 
   const bitmapCache = createBitmapCache(async (region) => {
     const { assetRef } = region;
-    const info = assetInfos.get(assetRef) ?? (await readAssetInfo(services, assetRef));
+    const info = assetInfos.get(assetRef) ?? readAssetInfo(services, assetRef);
+    // Stored before it resolves, so that a library change during the read is validated too.
     assetInfos.set(assetRef, info);
-    return decodeImage(services, region, info);
+    info.catch(() => assetInfos.delete(assetRef));
+    return decodeImage(services, region, await info);
   });
   const thumbnails = createThumbnailStore(bitmapCache);
 
@@ -34,7 +36,12 @@ export function createImageStore(services: ImageServices): ImageStore {
     for (const [assetRef, info] of [...assetInfos]) {
       if (!bitmapCache.getCachedAssetRefs().includes(assetRef)) {
         assetInfos.delete(assetRef);
-      } else if (!isEqual(await readAssetInfo(services, assetRef).catch(getErrorCode), info)) {
+      } else if (
+        !isEqual(
+          await readAssetInfo(services, assetRef).catch(getErrorCode),
+          await info.catch(getErrorCode)
+        )
+      ) {
         assetInfos.delete(assetRef);
         changedAssetRefs.push(assetRef);
       }
