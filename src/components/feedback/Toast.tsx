@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { MotionView } from '@/components/MotionView';
 import { Text } from '@/components/Text';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { ToastRequest } from '@/systems/feedback';
 import { HEADER_HEIGHT } from '@/theme/dimensions';
 import { FLOATING_SHADOW } from '@/theme/shadows';
@@ -26,9 +27,10 @@ interface ToastProps {
   onDismiss(): void;
 }
 
-/** Sits below the header, so that it never covers Back or Undo. */
+/** Sits below the header, or between its buttons on a sideways phone. */
 export function Toast({ request, onDismiss }: ToastProps): ReactNode {
   const { message, tone = 'neutral', action } = request;
+  const { isShort } = useWindowLayout();
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -42,18 +44,18 @@ export function Toast({ request, onDismiss }: ToastProps): ReactNode {
     <View
       pointerEvents={action ? 'box-none' : 'none'}
       className="absolute inset-x-4 items-center"
-      style={{ top: top + HEADER_HEIGHT }}
+      style={{ top: top + (isShort ? 4 : HEADER_HEIGHT) }}
     >
       <MotionView
         key={message}
         role="status"
         initial={{ opacity: 0, y: -12 }}
         animate={{ opacity: 1, y: 0 }}
-        className="min-h-12 max-w-full flex-row items-center rounded-sheet border border-separator bg-surface-raised pr-2 pl-4"
+        className="min-h-12 w-full max-w-[420px] flex-row items-center rounded-sheet border border-separator bg-surface-raised pr-2 pl-4"
         style={FLOATING_SHADOW}
       >
         <Icon {...TONE_ICONS[tone]} size={20} />
-        <Text className="max-w-[400px] shrink px-2.5 py-3 font-medium">{message}</Text>
+        <Text className="flex-1 px-2.5 py-3 font-medium">{message}</Text>
         {action && (
           <Button
             label={action.label}

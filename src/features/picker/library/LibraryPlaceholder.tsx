@@ -71,6 +71,7 @@ export function LibraryPlaceholder({ browser, isCompact }: LibraryPlaceholderPro
       icon: Images,
       title: 'No photos yet',
       message: 'Take a few, or share some to Frieze from another app.',
+      action: { label: 'Check again', onPress: () => browser.selectAlbum(null) },
     };
   }
 

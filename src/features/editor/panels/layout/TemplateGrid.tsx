@@ -70,7 +70,7 @@ export function TemplateGrid(): ReactNode {
               slideWidth={thumbnailHeight * slideAspect}
               slideHeight={thumbnailHeight}
               isSelected={choice.template.id === templateId}
-              changesSlideCount={choice.slideCount !== slideCount}
+              currentSlideCount={slideCount}
             />
           ))}
         </View>

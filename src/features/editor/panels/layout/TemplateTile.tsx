@@ -5,9 +5,9 @@ import { SelectionRing } from '@/components/SelectionRing';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { clampValue } from '@/document/geometry';
-import type { Project } from '@/document/schema';
+import { applyChoice } from '@/features/editor/panels/layout/applyChoice';
+import type { TemplatePreview } from '@/features/editor/panels/layout/useTemplatePreviews';
 import { useEditor } from '@/features/editor/useEditor';
-import { applyTemplate } from '@/layout/applyTemplate';
 import type { TemplateChoice } from '@/layout/templateChoices';
 import { formatCount } from '@/utils/formatCount';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -18,12 +18,12 @@ const MAX_THUMBNAIL_WIDTH = 220;
 
 interface TemplateTileProps extends TemplateChoice {
   /** Undefined until it is computed. */
-  preview: Project | undefined;
+  preview: TemplatePreview | undefined;
   /** The size of one slide in the thumbnail, in points. */
   slideWidth: number;
   slideHeight: number;
   isSelected: boolean;
-  changesSlideCount: boolean;
+  currentSlideCount: number;
 }
 
 export const TemplateTile = memo(function TemplateTile({
@@ -33,18 +33,24 @@ export const TemplateTile = memo(function TemplateTile({
   slideWidth,
   slideHeight,
   isSelected,
-  changesSlideCount,
+  currentSlideCount,
 }: TemplateTileProps): ReactNode {
   const { applyEdit } = useEditor();
-  const visibleCount = clampValue(Math.floor(MAX_THUMBNAIL_WIDTH / slideWidth), 1, slideCount);
+  const resultSlideCount = Math.max(slideCount - (preview?.droppedSlideCount ?? 0), 1);
+  const visibleCount = clampValue(
+    Math.floor(MAX_THUMBNAIL_WIDTH / slideWidth),
+    1,
+    resultSlideCount
+  );
   const width = visibleCount * slideWidth;
-  const label = changesSlideCount
-    ? `${template.label} · ${formatCount(slideCount, 'slide')}`
-    : template.label;
+  const label =
+    resultSlideCount !== currentSlideCount
+      ? `${template.label} · ${formatCount(resultSlideCount, 'slide')}`
+      : template.label;
 
   function handlePress(): void {
     playSelectionHaptic();
-    applyEdit((project) => applyTemplate(project, template, slideCount));
+    applyEdit((project) => applyChoice(project, { template, slideCount }));
   }
 
   return (
@@ -58,7 +64,7 @@ export const TemplateTile = memo(function TemplateTile({
       <View className="rounded-thumbnail bg-control" style={{ width, height: slideHeight }}>
         {preview && (
           <SceneThumbnail
-            document={{ ...preview, slideCount: visibleCount }}
+            document={{ ...preview.project, slideCount: visibleCount }}
             width={width}
             className="rounded-thumbnail"
           />
