@@ -19,7 +19,7 @@ export async function connectSearchServer(page: Page): Promise<SearchServer> {
   return connectPage(page, await startSearchServer());
 }
 
-export function getSearchField(page: Page): Locator {
+function getSearchField(page: Page): Locator {
   return page.getByRole('textbox', { name: /^Search / });
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export type AsyncValue<T> =
+type AsyncValue<T> =
   { status: 'loading' } | { status: 'loaded'; value: T } | { status: 'failed'; error: unknown };
 
 /** Runs `loadValue` whenever its identity changes. Returns its state and a retry function. */

@@ -8,6 +8,8 @@ interface WindowLayout extends Size {
   widthClass: WidthClass;
   /** True on a sideways phone. */
   isShort: boolean;
+  /** False on a sideways or small phone. */
+  isTall: boolean;
 }
 
 export const WindowSizeContext = createContext<Size | null>(null);
@@ -21,5 +23,10 @@ function getWidthClass(width: number): WidthClass {
 
 export function useWindowLayout(): WindowLayout {
   const size = useRequiredContext(WindowSizeContext, 'WindowSizeContext');
-  return { ...size, widthClass: getWidthClass(size.width), isShort: size.height < 500 };
+  return {
+    ...size,
+    widthClass: getWidthClass(size.width),
+    isShort: size.height < 500,
+    isTall: size.height >= 700,
+  };
 }

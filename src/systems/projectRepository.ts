@@ -21,7 +21,7 @@ export interface ProjectIndex {
   isLoaded: boolean;
 }
 
-export interface ProjectRepository {
+interface ProjectRepository {
   index$: ObservablePrimitive<ProjectIndex>;
   loadIndex(): Promise<void>;
   readProject(projectId: string): Promise<Project>;

@@ -28,7 +28,7 @@ interface StartedJob extends DecodeJob {
   result: Promise<{ image: SkImage } | { error: unknown }>;
 }
 
-export interface SlideRenderer {
+interface SlideRenderer {
   /** Call it in ascending order. The caller disposes the image. */
   renderSlide(slideIndex: number): Promise<SkImage>;
   releaseBitmaps(): Promise<void>;

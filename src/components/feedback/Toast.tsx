@@ -12,6 +12,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { ToastRequest } from '@/systems/feedback';
 import { HEADER_HEIGHT } from '@/theme/dimensions';
 import { FLOATING_SHADOW } from '@/theme/shadows';
+import { mergeClassNames } from '@/utils/mergeClassNames';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
@@ -27,11 +28,11 @@ interface ToastProps {
   onDismiss(): void;
 }
 
-/** Sits below the header, or between its buttons on a sideways phone. */
+/** Sits below the header and beside a side panel, so that it covers none of their buttons. */
 export function Toast({ request, onDismiss }: ToastProps): ReactNode {
   const { message, tone = 'neutral', action } = request;
   const { isShort } = useWindowLayout();
-  const { top } = useSafeAreaInsets();
+  const { top, left } = useSafeAreaInsets();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(request.message);
@@ -43,8 +44,8 @@ export function Toast({ request, onDismiss }: ToastProps): ReactNode {
   return (
     <View
       pointerEvents={action ? 'box-none' : 'none'}
-      className="absolute inset-x-4 items-center"
-      style={{ top: top + (isShort ? 4 : HEADER_HEIGHT) }}
+      className={mergeClassNames('absolute', isShort ? 'w-[340px]' : 'right-4 items-center')}
+      style={{ top: top + HEADER_HEIGHT, left: left + 16 }}
     >
       <MotionView
         key={message}

@@ -8,8 +8,6 @@ export const DOCK_ROW_HEIGHT = 72;
 const FLOATING_PANEL_WIDTH = 480;
 const MAX_SIDE_PANEL_WIDTH = 380;
 const GAP = 12;
-/** Below this window height, the selection bar takes the slide strip's row. */
-const MIN_TWO_ROW_HEIGHT = 700;
 
 /** The parts of the board that controls cover, in points. */
 export interface BoardInsets {
@@ -30,7 +28,7 @@ interface EditorMetrics {
   isToolbarFloating: boolean;
   /** Distance from the window's bottom edge to the toolbar's. */
   toolbarBottom: number;
-  /** Rows above the toolbar. With none, the selection bar sits in the header. */
+  /** Rows above the toolbar. The selection bar shares one with the slide strip, or sits in the header. */
   dockRowCount: number;
   dockHeight: number;
   panel: PanelMetrics;
@@ -38,11 +36,11 @@ interface EditorMetrics {
 
 /** Positions the editor's controls for the current window. */
 export function useEditorMetrics(): EditorMetrics {
-  const { width, height, widthClass, isShort } = useWindowLayout();
+  const { width, widthClass, isShort, isTall } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const isToolbarFloating = widthClass !== 'compact';
   const toolbarBottom = isToolbarFloating ? Math.max(insets.bottom, GAP) : insets.bottom;
-  const dockRowCount = Number(!isShort) + Number(height >= MIN_TWO_ROW_HEIGHT);
+  const dockRowCount = Number(!isShort) + Number(isTall);
 
   function getPanelMetrics(): PanelMetrics {
     if (isShort) {

@@ -17,12 +17,12 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
-const MIN_SLIDE_HEIGHT = 96;
+const MIN_SLIDE_HEIGHT = 64;
 const MAX_SLIDE_HEIGHT = 240;
 /** Below this safe-area height, the headline takes one line. */
 const COMPACT_HEIGHT = 700;
 /** The height of everything in the slides' column except the slides, at the default text size. */
-const RESERVED_HEIGHTS = { regular: 580, compact: 500, sideBySide: 200 };
+const RESERVED_HEIGHTS = { regular: 580, compact: 490, sideBySide: 200 };
 
 function getSlideRowHeight(safeHeight: number, isSideBySide: boolean): number {
   const stackedLayout = safeHeight < COMPACT_HEIGHT ? 'compact' : 'regular';
@@ -66,7 +66,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         <View
           className={mergeClassNames(
             'w-full',
-            isShort ? 'flex-row items-start' : 'max-w-[560px] gap-5',
+            isShort ? 'flex-row items-start' : 'max-w-[560px] gap-3',
             widthClass === 'compact' && 'grow justify-between'
           )}
           style={{ paddingBottom: insets.bottom }}

@@ -15,6 +15,7 @@ import type { ScreenProps } from '@/features/routes';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useSystems } from '@/hooks/useSystems';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { MailResult } from '@/services/MailComposer';
 import { showFailureToast } from '@/systems/showFailureToast';
 
@@ -27,7 +28,8 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   const [submitResult, setSubmitResult] = useState<MailResult | 'invalid' | null>(null);
   const { isRunning, runTask } = useExclusiveTask();
   const scrollRef = useRef<ScrollView>(null);
-  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const { isTall } = useWindowLayout();
+  const isSendOutOfView = useKeyboardHeight() > 0 || !isTall;
   const errorSummary = route.params?.errorSummary.slice(0, MAX_ERROR_SUMMARY_LENGTH);
 
   useEffect(() => {
@@ -43,6 +45,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
       return;
     }
     Keyboard.dismiss();
+    setSubmitResult(null);
     const result = await sendReport(systems);
     setSubmitResult(result);
     if (result === 'sent') {
@@ -67,7 +70,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
       subtitle="It goes to our team from your mail app."
       scrollRef={scrollRef}
       headerAction={
-        isKeyboardOpen && <Button label="Send" variant="link" size="small" onPress={handleSend} />
+        isSendOutOfView && <Button label="Send" variant="link" size="small" onPress={handleSend} />
       }
     >
       <View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
+import { EdgeFade } from '@/components/EdgeFade';
 import { SHEET_HANDLE_HEIGHT } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useEditor } from '@/features/editor/useEditor';
@@ -17,7 +18,7 @@ import { HEADER_HEIGHT } from '@/theme/dimensions';
  */
 type PanelVariant = 'controls' | 'list' | 'modal';
 
-const MAX_PANEL_HEIGHT = 500;
+const MAX_PANEL_HEIGHTS = { sheet: 500, floating: 380 };
 /** The title row and one text field. */
 const MIN_PANEL_HEIGHT = 108;
 /** The least height that a panel leaves to the canvas, as a share of the height they divide. */
@@ -38,7 +39,9 @@ function useMaxPanelHeight(variant: PanelVariant, keyboardHeight: number): numbe
   }
   const canvasShare = CANVAS_SHARES[variant][isTyping ? 'typing' : 'idle'];
   const panelHeight = Math.max((freeHeight - HEADER_HEIGHT) * (1 - canvasShare), MIN_PANEL_HEIGHT);
-  return Math.round(variant === 'modal' ? panelHeight : Math.min(panelHeight, MAX_PANEL_HEIGHT));
+  return Math.round(
+    variant === 'modal' ? panelHeight : Math.min(panelHeight, MAX_PANEL_HEIGHTS[panel.placement])
+  );
 }
 
 /** Returns the width of a panel's body, inside its gutters. */
@@ -49,7 +52,8 @@ export function usePanelContentWidth(): number {
 interface PanelProps {
   title: string;
   variant?: PanelVariant;
-  closeLabel?: string;
+  /** Null hides the button, for a panel whose footer closes it. */
+  closeLabel?: string | null;
   children: ReactNode;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
@@ -68,6 +72,7 @@ export function Panel({
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = useMaxPanelHeight(variant, keyboardHeight);
   const isOnBottomEdge = useEditorMetrics().panel.placement === 'sheet' && keyboardHeight === 0;
+  const endsWithFade = variant !== 'list' && !footer;
 
   return (
     <View
@@ -77,7 +82,7 @@ export function Panel({
       style={{
         maxHeight,
         height: variant === 'list' ? maxHeight : undefined,
-        paddingBottom: Math.max(isOnBottomEdge ? bottom : 0, 12),
+        paddingBottom: Math.max(isOnBottomEdge ? bottom : 0, 12) - (endsWithFade ? 8 : 0),
       }}
       onAccessibilityEscape={closePanel}
     >
@@ -85,20 +90,26 @@ export function Panel({
         <Text role="heading" variant="heading" className="shrink">
           {title}
         </Text>
-        <Button label={closeLabel} variant="link" size="small" onPress={closePanel} />
+        {closeLabel !== null && (
+          <Button label={closeLabel} variant="link" size="small" onPress={closePanel} />
+        )}
       </View>
       {variant === 'list' ? (
         <View className="flex-1 gap-2 px-4 pt-1">{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerClassName="gap-2 px-4 py-1"
-        >
-          {children}
-        </ScrollView>
+        <View className="shrink">
+          <ScrollView
+            className="grow-0"
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerClassName="gap-2 px-4 pt-1 pb-4"
+          >
+            {children}
+          </ScrollView>
+          <EdgeFade edge="bottom" />
+        </View>
       )}
-      {footer && <View className="px-4 pt-2">{footer}</View>}
+      {footer && <View className="px-4">{footer}</View>}
     </View>
   );
 }

@@ -54,11 +54,11 @@ export function ProfilePreview({
           />
         </View>
         {createRange(rowCount * COLUMN_COUNT - 1).map((index) => (
-          <View key={index} className="bg-surface-raised" style={tile}>
+          <View key={index} className="bg-control" style={tile}>
             <Image
               source={uris[(index + 1) % uris.length]}
               accessibilityLabel=""
-              style={{ flex: 1, opacity: 0.14 }}
+              style={{ flex: 1, opacity: 0.25 }}
             />
           </View>
         ))}

@@ -5,6 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { SceneThumbnail } from '@/components/SceneThumbnail';
 import { SelectionRing } from '@/components/SelectionRing';
 import { Text } from '@/components/Text';
+import { ThumbnailOutline } from '@/components/ThumbnailOutline';
 import { Touchable } from '@/components/Touchable';
 import { getSlideHeight } from '@/document/formats';
 import { clampValue } from '@/document/geometry';
@@ -68,6 +69,7 @@ export function SlideGrid({ project, width }: { project: Project; width: number 
                 width={grid.cell.width}
                 className="rounded-thumbnail"
               />
+              <ThumbnailOutline />
               {slideIndex === visibleSlideIndex && <SelectionRing />}
             </View>
             <Text

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { IconButton } from '@/components/IconButton';
 import { SceneThumbnail } from '@/components/SceneThumbnail';
 import { SelectionRing } from '@/components/SelectionRing';
+import { ThumbnailOutline } from '@/components/ThumbnailOutline';
 import { Touchable } from '@/components/Touchable';
 import { getSlideHeight } from '@/document/formats';
 import { MAX_SLIDE_COUNT } from '@/document/limits';
@@ -75,6 +76,7 @@ export function SlideStrip(): ReactNode {
             width={thumbnailWidth}
             className="rounded-thumbnail"
           />
+          <ThumbnailOutline />
           {slideIndex === visibleSlideIndex && <SelectionRing />}
         </Touchable>
       ))}

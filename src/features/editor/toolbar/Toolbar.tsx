@@ -11,8 +11,8 @@ import Type from 'lucide-react-native/icons/type';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { EdgeFade } from '@/components/EdgeFade';
 import { DockBar } from '@/features/editor/toolbar/DockBar';
-import { EdgeFade } from '@/features/editor/toolbar/EdgeFade';
 import { ToolButton } from '@/features/editor/toolbar/ToolButton';
 import { useEditor } from '@/features/editor/useEditor';
 import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
@@ -56,7 +56,7 @@ export function Toolbar(): ReactNode {
             />
           ))}
         </ScrollView>
-        <EdgeFade />
+        <EdgeFade edge="right" />
       </View>
       <Button label="Save" size="small" className="px-5" onPress={() => editor.openPanel('save')} />
     </DockBar>

@@ -8,8 +8,6 @@ import { CELL_GAP, GUTTER, type RenderPhotoCell } from '@/features/picker/librar
 import { useSystems } from '@/hooks/useSystems';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-const CELL_SIZE = 68;
-
 interface ShelfRowProps {
   renderCell: RenderPhotoCell;
   onSeeAll?(): void;
@@ -18,7 +16,8 @@ interface ShelfRowProps {
 /** The photos shared in from other apps. It renders nothing while the shelf is empty. */
 export function ShelfRow({ renderCell, onSeeAll }: ShelfRowProps): ReactNode {
   const items = useValue(useSystems().shelf.items$);
-  const { width } = useWindowLayout();
+  const { width, isTall } = useWindowLayout();
+  const cellSize = isTall ? 68 : 48;
   if (items.length === 0) {
     return null;
   }
@@ -36,16 +35,16 @@ export function ShelfRow({ renderCell, onSeeAll }: ShelfRowProps): ReactNode {
         data={items}
         extraData={renderCell}
         keyExtractor={(item) => item.id}
-        getFixedItemSize={() => CELL_SIZE + CELL_GAP}
-        estimatedListSize={{ width, height: CELL_SIZE }}
+        getFixedItemSize={() => cellSize + CELL_GAP}
+        estimatedListSize={{ width, height: cellSize }}
         showsHorizontalScrollIndicator={false}
-        style={{ height: CELL_SIZE, flexGrow: 0 }}
+        style={{ height: cellSize, flexGrow: 0 }}
         contentContainerStyle={{ paddingLeft: GUTTER, paddingRight: GUTTER - CELL_GAP }}
         renderItem={({ item, index }) => (
-          <View style={{ width: CELL_SIZE, marginRight: CELL_GAP }}>
+          <View style={{ width: cellSize, marginRight: CELL_GAP }}>
             {renderCell({
               assetRef: item.filePath,
-              size: CELL_SIZE,
+              size: cellSize,
               label: `Shelf photo ${index + 1}`,
               testID: `shelf-row-photo-${index}`,
             })}

@@ -15,7 +15,7 @@ const HANDLE_INSET = 16;
 const MIN_EDGE_LENGTH = 36;
 
 /** Clockwise from the top left. */
-export const CORNER_HANDLES: ResizeHandle[] = [
+const CORNER_HANDLES: ResizeHandle[] = [
   { x: -1, y: -1 },
   { x: 1, y: -1 },
   { x: 1, y: 1 },
@@ -85,12 +85,16 @@ export function getRotateHandlePoint(boardFrame: Frame, freeSize: Size): Point {
   'worklet';
   const getEdgePoint = (handle: ResizeHandle, offset: number): Point => {
     const origin = getVisibleHandlePoint(boardFrame, handle, freeSize);
-    return convertFromLocalPoint({ ...boardFrame, ...origin }, { x: 0, y: offset });
+    return convertFromLocalPoint(
+      { ...boardFrame, ...origin },
+      { x: handle.x * offset, y: handle.y * offset }
+    );
   };
   const [topHandle, bottomHandle] = HEIGHT_HANDLES;
   const candidates = [
     getEdgePoint(bottomHandle, ROTATE_HANDLE_OFFSET),
-    getEdgePoint(topHandle, -ROTATE_HANDLE_OFFSET),
+    getEdgePoint(topHandle, ROTATE_HANDLE_OFFSET),
+    ...WIDTH_HANDLES.map((handle) => getEdgePoint(handle, ROTATE_HANDLE_OFFSET)),
     getEdgePoint(bottomHandle, -ROTATE_HANDLE_OFFSET),
   ];
   const isInView = ({ x, y }: Point): boolean =>

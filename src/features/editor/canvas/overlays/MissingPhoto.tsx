@@ -13,6 +13,7 @@ import type { Frame, PhotoFrame } from '@/document/schema';
 import { convertToBoardRect } from '@/features/editor/canvas/viewport/coordinates';
 import type { ViewportController } from '@/features/editor/canvas/viewport/useViewportController';
 import { useEditor } from '@/features/editor/useEditor';
+import { useAccessActions } from '@/features/picker/library/useAccessActions';
 import type { ServiceErrorCode } from '@/services/ServiceError';
 
 interface Reason {
@@ -43,7 +44,7 @@ interface MissingPhotoProps {
   controller: ViewportController;
 }
 
-/** Says why a photo cannot be shown, and offers to replace it. */
+/** Says why a photo cannot be shown, and offers the remedy. */
 export function MissingPhoto({
   frame,
   liveFrame,
@@ -51,6 +52,7 @@ export function MissingPhoto({
   controller: { viewport, restViewport, layout },
 }: MissingPhotoProps): ReactNode {
   const editor = useEditor();
+  const { openSettings } = useAccessActions();
   const { icon, message } = REASONS[errorCode] ?? DEFAULT_REASON;
   const restSize = convertToBoardRect(restViewport, frame);
   const isCompact = restSize.width < CARD_SIZE.width || restSize.height < CARD_SIZE.height;
@@ -77,13 +79,18 @@ export function MissingPhoto({
     editor.openPanel('replacePhoto');
   }
 
+  const action =
+    errorCode === 'access-denied'
+      ? openSettings
+      : { label: 'Replace photo', onPress: openReplacePanel };
+
   return (
     <Animated.View pointerEvents="box-none" style={[CONTAINER_STYLE, animatedStyle]}>
       <Touchable
-        aria-label="Replace photo"
+        aria-label={action.label}
         accessibilityHint={message}
         className="min-h-11 min-w-11 max-w-full items-center justify-center rounded-card border border-separator bg-surface-raised p-2.5"
-        onPress={openReplacePanel}
+        onPress={action.onPress}
       >
         <Icon icon={icon} size={20} color="content-muted" />
         {!isCompact && (
@@ -92,7 +99,7 @@ export function MissingPhoto({
               {message}
             </Text>
             <Text maxFontSizeMultiplier={1.2} className="text-center font-semibold text-accent">
-              Replace photo
+              {action.label}
             </Text>
           </View>
         )}

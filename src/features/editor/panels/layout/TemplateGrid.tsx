@@ -7,6 +7,7 @@ import { TemplateTile } from '@/features/editor/panels/layout/TemplateTile';
 import { useTemplatePreviews } from '@/features/editor/panels/layout/useTemplatePreviews';
 import { usePanelContentWidth } from '@/features/editor/panels/Panel';
 import { useEditor } from '@/features/editor/useEditor';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getLayoutFrames } from '@/layout/repeatedFrame';
 import { listTemplateChoices } from '@/layout/templateChoices';
 import { createRange } from '@/utils/createRange';
@@ -14,6 +15,8 @@ import { createRange } from '@/utils/createRange';
 /** Both forms have the same total height, so the panel keeps its size as the slide count changes. */
 const TWO_ROWS = { rowCount: 2, thumbnailHeight: 52 };
 const ONE_ROW = { rowCount: 1, thumbnailHeight: 136 };
+/** Leaves the sliders in view in a low panel. */
+const LOW_ROW = { rowCount: 1, thumbnailHeight: 64 };
 /** A narrower canvas would give thumbnails too small to read in two rows. */
 const MIN_TWO_ROW_ASPECT = 1.3;
 
@@ -25,12 +28,13 @@ export function TemplateGrid(): ReactNode {
   const photoCount = useValue(() => getLayoutFrames(project$.get()).length);
   const previews = useTemplatePreviews();
   const contentWidth = usePanelContentWidth();
+  const { widthClass, isTall } = useWindowLayout();
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
 
   const choices = listTemplateChoices(photoCount, slideCount);
-  const { rowCount, thumbnailHeight } =
-    slideCount * slideAspect < MIN_TWO_ROW_ASPECT ? ONE_ROW : TWO_ROWS;
+  const tallRows = slideCount * slideAspect < MIN_TWO_ROW_ASPECT ? ONE_ROW : TWO_ROWS;
+  const { rowCount, thumbnailHeight } = widthClass === 'compact' && isTall ? tallRows : LOW_ROW;
   const columns = createRange(Math.ceil(choices.length / rowCount)).map((columnIndex) =>
     choices.slice(columnIndex * rowCount, (columnIndex + 1) * rowCount)
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SceneThumbnail } from '@/components/SceneThumbnail';
 import { SelectionRing } from '@/components/SelectionRing';
 import { Text } from '@/components/Text';
+import { ThumbnailOutline } from '@/components/ThumbnailOutline';
 import { Touchable } from '@/components/Touchable';
 import { clampValue } from '@/document/geometry';
 import { applyChoice } from '@/features/editor/panels/layout/applyChoice';
@@ -69,7 +70,7 @@ export const TemplateTile = memo(function TemplateTile({
             className="rounded-thumbnail"
           />
         )}
-        <View className="pointer-events-none absolute inset-0 rounded-thumbnail border border-separator" />
+        <ThumbnailOutline />
         {isSelected && <SelectionRing />}
       </View>
       <Text

@@ -39,6 +39,7 @@ export function SavePanel(): ReactNode {
 
   const statuses = createRange(document.slideCount).map(getSlideStatus);
   const checkedIndexes = findSlideIndexes(statuses, 'checked');
+  const closeLabel = isSaving ? 'Cancel' : 'Close';
   // Unlocking after the free slide is saved offers the rest.
   const isFinished = state.status === 'saved' && checkedIndexes.length === 0;
 
@@ -46,7 +47,7 @@ export function SavePanel(): ReactNode {
     <Panel
       title={isFinished ? 'Ready to post' : 'Save slides'}
       variant="modal"
-      closeLabel={isSaving ? 'Cancel' : 'Close'}
+      closeLabel={isFinished ? null : closeLabel}
       footer={
         isFinished ? (
           <Button label="Done" className="mt-1" onPress={editor.closePanel} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SceneThumbnail } from '@/components/SceneThumbnail';
 import { ScrollRow } from '@/components/ScrollRow';
 import { Text } from '@/components/Text';
+import { ThumbnailOutline } from '@/components/ThumbnailOutline';
 import { useSlideWidth } from '@/features/editor/panels/save/useSlideWidth';
 import type { SceneDocument } from '@/rendering/sceneTypes';
 
@@ -35,7 +36,7 @@ export function SavedStrip({ document, savedIndexes }: SavedStripProps): ReactNo
               width={width}
               className="rounded-thumbnail"
             />
-            <View className="absolute inset-0 rounded-thumbnail border border-separator" />
+            <ThumbnailOutline />
             {savedIndexes.length > 1 && (
               <View className="absolute top-1.5 right-1.5 h-6 w-6 items-center justify-center rounded-full border-[1.5px] border-white bg-accent-fill">
                 <Text variant="label" className="font-semibold text-on-accent">

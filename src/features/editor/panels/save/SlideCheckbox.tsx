@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { SceneThumbnail } from '@/components/SceneThumbnail';
 import { SelectionRing } from '@/components/SelectionRing';
 import { Text } from '@/components/Text';
+import { ThumbnailOutline } from '@/components/ThumbnailOutline';
 import { Touchable } from '@/components/Touchable';
 import type { SceneDocument } from '@/rendering/sceneTypes';
 
@@ -39,7 +40,7 @@ export function SlideCheckbox({
     >
       <View>
         <SceneThumbnail {...thumbnailProps} className="rounded-thumbnail" />
-        <View className="absolute inset-0 rounded-thumbnail border border-separator" />
+        <ThumbnailOutline />
         {status === 'checked' && (
           <>
             <SelectionRing />

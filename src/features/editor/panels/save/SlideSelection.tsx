@@ -34,7 +34,6 @@ export function SlideSelection({
   const width = useSlideWidth(document.format, document.slideCount);
   const checkedIndexes = findSlideIndexes(statuses, 'checked');
   const uncheckedIndexes = findSlideIndexes(statuses, 'unchecked');
-  const selectableCount = checkedIndexes.length + uncheckedIndexes.length;
   const isAllChecked = uncheckedIndexes.length === 0;
 
   function handlePress(slideIndex: number): void {
@@ -75,7 +74,11 @@ export function SlideSelection({
       ))}
       {document.slideCount > 1 && !statuses.includes('locked') && (
         <View className="-mr-2 -mb-2 flex-row items-center justify-between">
-          <Text>{`${checkedIndexes.length} of ${selectableCount} selected`}</Text>
+          <Text>
+            {statuses.includes('saved')
+              ? `${checkedIndexes.length} left to save`
+              : `${checkedIndexes.length} of ${document.slideCount} selected`}
+          </Text>
           <Button
             label={isAllChecked ? 'Deselect all' : 'Select all'}
             variant="link"

@@ -7,6 +7,7 @@ import { SwatchRow } from '@/components/color/SwatchRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SliderRow } from '@/components/SliderRow';
 import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
 import { INKS } from '@/document/inks';
 import { MAX_OUTLINE_WIDTH_PT, MAX_TEXT_SIZE_PT, MIN_TEXT_SIZE_PT } from '@/document/limits';
 import type { TextStyle } from '@/document/textEdits';
@@ -66,12 +67,19 @@ export function TextStyleControls({
 
   function renderSwatchRow(colorKey: ColorKey, selectedColor: string): ReactNode {
     return (
-      <SwatchRow
-        label={COLOR_LABELS[colorKey]}
-        color={selectedColor}
-        onSelect={(value) => commitStyle({ [colorKey]: value })}
-        onOpenPicker={() => onOpenPicker(colorKey)}
-      />
+      <>
+        {colorKey !== 'color' && (
+          <Text aria-hidden variant="caption" isMuted>
+            {COLOR_LABELS[colorKey]}
+          </Text>
+        )}
+        <SwatchRow
+          label={COLOR_LABELS[colorKey]}
+          color={selectedColor}
+          onSelect={(value) => commitStyle({ [colorKey]: value })}
+          onOpenPicker={() => onOpenPicker(colorKey)}
+        />
+      </>
     );
   }
 
