@@ -1,6 +1,6 @@
 import { AlphaType, ColorType, type SkImage } from '@shopify/react-native-skia';
 import { joinPixels, type Pixels } from '@test/pixels';
-import { createSampleServices } from '@test/renderApp';
+import { createSampleServices } from '@test/seededServices';
 import { planDecodeJobs } from '@/rendering/exportPlan';
 import type { Bitmap, SceneDocument, SceneResources } from '@/rendering/sceneTypes';
 import type { Services } from '@/services/Services';

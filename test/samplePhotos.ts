@@ -7,6 +7,8 @@ import manifest from '../dev/public/sample-photos/manifest.json';
 /** In the order of the preview's library. */
 export const SAMPLE_FILE_NAMES = manifest.map(({ file }) => file);
 
+export const CORRUPT_FILE: NamedFile = { fileName: 'broken.jpg', bytes: new Uint8Array([1, 2, 3]) };
+
 export function getSamplePath(fileName: string): string {
   return path.join(__dirname, '../dev/public/sample-photos', fileName);
 }

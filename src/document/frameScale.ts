@@ -3,7 +3,7 @@ import { MAX_TEXT_SIZE_PT, MIN_TEXT_SIZE_PT } from '@/document/limits';
 import type { Frame } from '@/document/schema';
 
 /** Scales a frame about its center. Text scales in whole points, within the size limits. */
-export function scaleFrame(frame: Frame, scale: number): Frame {
+export function scaleFrame<T extends Frame>(frame: T, scale: number): T {
   'worklet';
   if (frame.kind !== 'text') {
     return { ...frame, width: frame.width * scale, height: frame.height * scale };

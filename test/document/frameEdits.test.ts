@@ -4,6 +4,7 @@ import {
   createStickerFrame,
   createTextFrame,
 } from '@test/builders';
+import { getFrameIds } from '@test/getFrameIds';
 import {
   addFrame,
   deleteFrame,
@@ -12,12 +13,7 @@ import {
   restackFrame,
   updateFrame,
 } from '@/document/frameEdits';
-import type { Project } from '@/document/schema';
 import { createRange } from '@/utils/createRange';
-
-function getFrameIds(project: Project): string[] {
-  return project.frames.map((frame) => frame.id);
-}
 
 describe('addFrame', () => {
   it('puts the frame in front', () => {

@@ -4,6 +4,7 @@ import {
   createProject,
   createTextFrame,
 } from '@test/builders';
+import { dropPhoto } from '@/document/dropPhoto';
 import {
   addPhoto,
   fillSlide,
@@ -11,6 +12,7 @@ import {
   spanAllSlides,
   swapPhotos,
 } from '@/document/photoEdits';
+import { createRange } from '@/utils/createRange';
 
 const smallFrame = createPhotoFrame({
   id: 'small',
@@ -97,4 +99,28 @@ it('spans all slides behind every other frame', () => {
   );
 
   expect(frames[0]).toMatchObject({ id: 'small', x: 1.5, width: 3, height: 1.25 });
+});
+
+describe('dropPhoto', () => {
+  const source = createPhotoSource({ sourceWidth: 1000, sourceHeight: 1000 });
+
+  it('centers the frame on the point', () => {
+    const project = dropPhoto(createProject(), 'dropped', source, { x: 2, y: 0.5 });
+
+    expect(project.frames).toMatchObject([{ id: 'dropped', x: 2, y: 0.5 }]);
+  });
+
+  it('keeps a frame dropped in a corner inside the canvas', () => {
+    const [frame] = dropPhoto(createProject(), 'dropped', source, { x: 3, y: 0 }).frames;
+
+    expect(frame.x).toBeCloseTo(2.65);
+    expect(frame.y).toBeCloseTo(0.35);
+  });
+
+  it('adds nothing at the limit', () => {
+    const frames = createRange(12).map((index) => createPhotoFrame({ id: `photo-${index}` }));
+    const project = createProject({ frames });
+
+    expect(dropPhoto(project, 'dropped', source, { x: 2, y: 0.5 })).toBe(project);
+  });
 });

@@ -1,7 +1,9 @@
 import { createProject, createTextFrame } from '@test/builders';
 import fixture from '@test/fixtures/projectVersion1.json';
-import type { Project } from '@/document/schema';
+import { type Project, projectSchema } from '@/document/schema';
 import { type ParseResult, parseProject, serializeProject } from '@/document/serialization';
+
+const FRAME_SHAPES = projectSchema.shape.frames.element.options.map(({ shape }) => shape);
 
 function parseFixture(overrides: object): ParseResult<Project> {
   return parseProject(fixture.id, JSON.stringify({ ...fixture, ...overrides }));
@@ -10,6 +12,16 @@ function parseFixture(overrides: object): ParseResult<Project> {
 describe('schema version 1', () => {
   it('loads every field of the stored fixture unchanged', () => {
     expect(parseFixture({})).toEqual({ status: 'parsed', value: fixture });
+  });
+
+  it('has every project field in the fixture', () => {
+    expect(Object.keys(fixture).sort()).toEqual(Object.keys(projectSchema.shape).sort());
+  });
+
+  it.each(FRAME_SHAPES)('has every field of a $kind.value frame in the fixture', (shape) => {
+    const frames = fixture.frames.filter(({ kind }) => kind === shape.kind.value);
+
+    expect(new Set(frames.flatMap(Object.keys))).toEqual(new Set(Object.keys(shape)));
   });
 
   it.each([

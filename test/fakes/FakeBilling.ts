@@ -8,7 +8,7 @@ const PRODUCTS: Product[] = [
   { id: 'pro.lifetime', kind: 'lifetime', localizedPrice: '$39.99' },
 ];
 
-export type FakePurchaseResult = 'purchased' | 'cancelled' | 'pending' | 'failed';
+type FakePurchaseResult = 'purchased' | 'cancelled' | 'pending' | 'failed';
 
 export interface FakeBillingState {
   kind: Entitlement['kind'];

@@ -1,4 +1,5 @@
 import { createPhotoSource, createStickerFrame, createTextFrame } from '@test/builders';
+import { getFrameIds } from '@test/getFrameIds';
 import { isCutByFrame } from '@test/layout/faceChecks';
 import { addFaces, buildFromSources, buildLandscapes } from '@test/layout/layoutBuilders';
 import { changeFormat } from '@/document/formatEdits';
@@ -24,10 +25,6 @@ import { scrapbook } from '@/layout/templates/scrapbook';
 import { solo } from '@/layout/templates/solo';
 import { strip } from '@/layout/templates/strip';
 import { wall } from '@/layout/templates/wall';
-
-function getFrameIds({ frames }: Project): string[] {
-  return frames.map(({ id }) => id);
-}
 
 /** Returns the farthest that any frame's center moved, in slide widths. */
 function getLargestMove(previous: Project, next: Project): number {

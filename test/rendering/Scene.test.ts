@@ -1,8 +1,8 @@
 import { drawAsPicture } from '@shopify/react-native-skia';
 import { createPhotoFrame, createProject, createTextFrame } from '@test/builders';
 import { getMismatchRatio, type Pixels } from '@test/pixels';
-import { createSampleServices } from '@test/renderApp';
 import { loadWholeResources, readImagePixels, renderScene } from '@test/renderScene';
+import { createSampleServices } from '@test/seededServices';
 import { waitFor } from '@testing-library/react-native';
 import { type ComponentProps, createElement } from 'react';
 import { makeMutable } from 'react-native-reanimated';

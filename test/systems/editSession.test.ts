@@ -1,13 +1,9 @@
 import { createPhotoFrame, createProject, createStickerFrame } from '@test/builders';
 import type { FakeServices } from '@test/fakes/FakeServices';
-import {
-  createSeededServices,
-  getShelfPaths,
-  launchSystems,
-  openEditSession,
-  silenceWarnings,
-} from '@test/launchSystems';
+import { getShelfPaths, launchSystems, openEditSession } from '@test/launchSystems';
 import { readSamplePhoto } from '@test/samplePhotos';
+import { createSeededServices } from '@test/seededServices';
+import { silenceWarnings } from '@test/silenceWarnings';
 import type { Frame, ProjectEdit } from '@/document/schema';
 import type { Systems } from '@/systems/createSystems';
 

@@ -1,5 +1,7 @@
 import { createFakeServices } from '@test/fakes/FakeServices';
-import { createSeededServices, launchSystems, silenceWarnings } from '@test/launchSystems';
+import { launchSystems } from '@test/launchSystems';
+import { createSeededServices } from '@test/seededServices';
+import { silenceWarnings } from '@test/silenceWarnings';
 import type { Entitlement } from '@/services/Billing';
 
 beforeEach(silenceWarnings);

@@ -1,14 +1,10 @@
 import { createPhotoFrame, createProject, createStickerFrame } from '@test/builders';
 import { getFakeResults } from '@test/fakes/FakeSearchClient';
 import type { FakeServices } from '@test/fakes/FakeServices';
-import {
-  createSeededServices,
-  getShelfPaths,
-  launchSystems,
-  openEditSession,
-  silenceWarnings,
-} from '@test/launchSystems';
+import { getShelfPaths, launchSystems, openEditSession } from '@test/launchSystems';
 import { readSamplePhoto } from '@test/samplePhotos';
+import { createSeededServices } from '@test/seededServices';
+import { silenceWarnings } from '@test/silenceWarnings';
 import { FAULT_KINDS, runWithWriteFault, type WriteFault } from '@test/writeFaults';
 import type { Frame } from '@/document/schema';
 import type { Systems } from '@/systems/createSystems';

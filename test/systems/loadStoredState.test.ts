@@ -1,14 +1,10 @@
 import { createPhotoFrame, createProject, createStickerFrame } from '@test/builders';
 import { createMemoryBlobStore } from '@test/fakes/BlobStore';
 import { createFakeServices, type FakeServices } from '@test/fakes/FakeServices';
-import {
-  createSeededServices,
-  getShelfPaths,
-  getVisibleIds,
-  launchSystems,
-  silenceWarnings,
-} from '@test/launchSystems';
+import { getShelfPaths, getVisibleIds, launchSystems } from '@test/launchSystems';
 import { readSamplePhoto } from '@test/samplePhotos';
+import { createSeededServices } from '@test/seededServices';
+import { silenceWarnings } from '@test/silenceWarnings';
 import { getContentPaths } from '@/systems/files';
 
 const PROJECT = createProject({ id: 'readable', frames: [createStickerFrame()] });

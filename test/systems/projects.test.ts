@@ -1,11 +1,7 @@
 import { createPhotoFrame, createProject, createStickerFrame } from '@test/builders';
-import {
-  createSeededServices,
-  getShelfPaths,
-  getVisibleIds,
-  launchSystems,
-  silenceWarnings,
-} from '@test/launchSystems';
+import { getShelfPaths, getVisibleIds, launchSystems } from '@test/launchSystems';
+import { createSeededServices } from '@test/seededServices';
+import { silenceWarnings } from '@test/silenceWarnings';
 
 const CONFIRMED = { isReplacementConfirmed: true };
 const OLD_PROJECT = createProject({

@@ -1,5 +1,6 @@
 import { getFakeResults } from '@test/fakes/FakeSearchClient';
 import { createFakeServices, type FakeServices } from '@test/fakes/FakeServices';
+import { silenceWarnings } from '@test/silenceWarnings';
 import { createSearchStore } from '@/systems/search';
 import type { SearchSession } from '@/systems/searchSession';
 import { createRange } from '@/utils/createRange';
@@ -155,7 +156,7 @@ describe('cache', () => {
   });
 
   it('is bypassed for a corrupt entry', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    silenceWarnings();
     await services.keyValueStorage.setItem('search:sticker:summer', '{"results":[{');
 
     await repeatSearchAfter(0);
@@ -164,7 +165,7 @@ describe('cache', () => {
   });
 
   it('does not fail a search when storage is full', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    silenceWarnings();
     services.keyValueStorage.setFull(true);
 
     await typeText('winter');

@@ -1,5 +1,6 @@
 import { createProject } from '@test/builders';
-import { pressButton, pressByRole, renderEditor } from '@test/renderApp';
+import { renderEditor } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function typeProjectName(name: string): Promise<void> {

@@ -1,8 +1,9 @@
 import { createPhotoFrame, createPhotoSource, createProject } from '@test/builders';
-import { selectFrame } from '@test/canvasActions';
+import { selectFrame } from '@test/editorActions';
 import { addFaces, buildFromSources, buildLandscapes } from '@test/layout/layoutBuilders';
-import { pressButton, renderEditor } from '@test/renderApp';
+import { renderEditor } from '@test/renderApp';
 import { getSampleSource } from '@test/samplePhotos';
+import { pressButton } from '@test/screenActions';
 import { screen } from '@testing-library/react-native';
 import { changeFormat } from '@/document/formatEdits';
 import type { Project } from '@/document/schema';

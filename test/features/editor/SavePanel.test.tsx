@@ -1,6 +1,8 @@
 import { createPhotoFrame, createProject } from '@test/builders';
 import type { FakeServices } from '@test/fakes/FakeServices';
-import { createSampleServices, pressButton, pressByRole, renderEditor } from '@test/renderApp';
+import { renderEditor } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
+import { createSampleServices } from '@test/seededServices';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { PhotoFrame } from '@/document/schema';
 import { ServiceError } from '@/services/ServiceError';

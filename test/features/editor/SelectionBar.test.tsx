@@ -1,7 +1,8 @@
 import { createPhotoFrame, createProject, createStickerFrame } from '@test/builders';
-import { selectFrame } from '@test/canvasActions';
-import { pressButton, pressByRole, readStoredProject, renderEditor } from '@test/renderApp';
-import { screen, waitFor } from '@testing-library/react-native';
+import { selectFrame, waitForStoredProject } from '@test/editorActions';
+import { renderEditor } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
+import { screen } from '@testing-library/react-native';
 import { createRange } from '@/utils/createRange';
 
 const PROJECT = createProject({
@@ -25,9 +26,7 @@ it.each([
   await pressButton('More');
   await pressByRole('menuitem', itemLabel);
 
-  await waitFor(async () =>
-    expect((await readStoredProject(services, PROJECT.id)).frames).toMatchObject(expectedFrames)
-  );
+  await waitForStoredProject(services, { frames: expectedFrames });
 });
 
 it('duplicates the selected frame', async () => {

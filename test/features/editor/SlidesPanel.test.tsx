@@ -1,5 +1,7 @@
 import { createProject, createTextFrame } from '@test/builders';
-import { pressButton, pressByRole, readStoredProject, renderEditor } from '@test/renderApp';
+import { renderEditor } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
+import { readStoredProject } from '@test/seededServices';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const PROJECT = createProject({ frames: [createTextFrame({ x: 2.5 })] });

@@ -1,6 +1,7 @@
 import { createPhotoFrame, createProject } from '@test/builders';
-import { selectFrame } from '@test/canvasActions';
-import { pressButton, renderEditor } from '@test/renderApp';
+import { selectFrame } from '@test/editorActions';
+import { renderEditor } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 

@@ -1,8 +1,10 @@
 import { createProject } from '@test/builders';
 import { createFakeServices, type FakeServices } from '@test/fakes/FakeServices';
-import { silenceWarnings } from '@test/launchSystems';
-import { pressButton, pressByRole, readStoredProject, renderEditor } from '@test/renderApp';
+import { renderEditor } from '@test/renderApp';
 import { readSamplePhoto } from '@test/samplePhotos';
+import { pressButton, pressByRole } from '@test/screenActions';
+import { readStoredProject } from '@test/seededServices';
+import { silenceWarnings } from '@test/silenceWarnings';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 

@@ -1,8 +1,9 @@
 import { createProject } from '@test/builders';
 import { createFakeServices } from '@test/fakes/FakeServices';
-import { createSeededServices, silenceWarnings } from '@test/launchSystems';
-import { pressButton, pressByRole } from '@test/renderApp';
-import { openFromSettings } from '@test/screenActions';
+import { openFromSettings } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
+import { createSeededServices } from '@test/seededServices';
+import { silenceWarnings } from '@test/silenceWarnings';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 

@@ -1,8 +1,9 @@
 import { createProject } from '@test/builders';
 import type { FakeServices } from '@test/fakes/FakeServices';
-import { createSeededServices, silenceWarnings } from '@test/launchSystems';
-import { pressButton, pressByRole, readStoredProject } from '@test/renderApp';
-import { layOutScreenGrid, openFromSettings } from '@test/screenActions';
+import { openFromSettings } from '@test/renderApp';
+import { layOutLists, pressButton, pressByRole } from '@test/screenActions';
+import { createSeededServices, readStoredProject } from '@test/seededServices';
+import { silenceWarnings } from '@test/silenceWarnings';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { formatModifiedDate } from '@/features/projects/formatModifiedDate';
 import type { Entitlement } from '@/services/Billing';
@@ -17,7 +18,8 @@ async function openProjects(entitlementKind: Entitlement['kind']): Promise<FakeS
     'Projects',
     await createSeededServices(PROJECTS, entitlementKind)
   );
-  await layOutScreenGrid();
+  await screen.findByTestId('screen-grid');
+  await layOutLists();
   return services;
 }
 

@@ -1,7 +1,9 @@
 import { createPhotoFrame, createProject } from '@test/builders';
+import { waitForStoredProject } from '@test/editorActions';
 import type { FakeServices } from '@test/fakes/FakeServices';
-import { pressButton, pressByRole, readStoredProject, renderEditor } from '@test/renderApp';
-import { screen, waitFor } from '@testing-library/react-native';
+import { renderEditor } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
+import { screen } from '@testing-library/react-native';
 
 let services: FakeServices;
 
@@ -24,9 +26,7 @@ it('explains that the screen failed', () => {
 });
 
 it('stores the edit that preceded the error', async () => {
-  await waitFor(async () =>
-    expect((await readStoredProject(services, 'project-1')).slideCount).toBe(4)
-  );
+  await waitForStoredProject(services, { slideCount: 4 });
 });
 
 it('returns to Start', async () => {

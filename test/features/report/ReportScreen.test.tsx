@@ -1,7 +1,7 @@
 import { createFakeServices, type FakeServices } from '@test/fakes/FakeServices';
 import { FAKE_CONFIGURATION } from '@test/fakes/fakeConfiguration';
-import { pressButton, pressByRole } from '@test/renderApp';
-import { openFromSettings } from '@test/screenActions';
+import { openFromSettings } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { getMessageError } from '@/features/report/reportMail';

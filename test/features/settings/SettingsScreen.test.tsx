@@ -1,6 +1,6 @@
 import { createFakeServices } from '@test/fakes/FakeServices';
-import { pressButton, pressByRole, renderApp } from '@test/renderApp';
-import { openFromSettings } from '@test/screenActions';
+import { openFromSettings, renderApp } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
 import { screen } from '@testing-library/react-native';
 import licenses from '@/features/settings/licenses.json';
 import type { Entitlement } from '@/services/Billing';

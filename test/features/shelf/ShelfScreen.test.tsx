@@ -1,7 +1,7 @@
 import { createFakeServices, type FakeServices } from '@test/fakes/FakeServices';
-import { pressButton } from '@test/renderApp';
+import { openFromSettings } from '@test/renderApp';
 import { readSamplePhoto } from '@test/samplePhotos';
-import { layOutScreenGrid, openFromSettings } from '@test/screenActions';
+import { layOutLists, pressButton } from '@test/screenActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 let services: FakeServices;
@@ -19,7 +19,8 @@ beforeEach(async () => {
   );
   await openFromSettings('Shelf', services);
   await screen.findByText('2 photos added to your Shelf.');
-  await layOutScreenGrid();
+  await screen.findByTestId('screen-grid');
+  await layOutLists();
 });
 
 it('shows the photos of a cold-start share, without library access', async () => {

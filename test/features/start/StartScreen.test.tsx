@@ -1,7 +1,8 @@
 import { createProject } from '@test/builders';
 import { createFakeServices } from '@test/fakes/FakeServices';
-import { renderApp, storeProject } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { readSamplePhoto } from '@test/samplePhotos';
+import { storeProject } from '@test/seededServices';
 import { act, screen } from '@testing-library/react-native';
 
 function getButtonLabels(): string[] {

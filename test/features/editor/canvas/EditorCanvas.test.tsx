@@ -1,12 +1,9 @@
 import { createPhotoFrame, createProject, createTextFrame } from '@test/builders';
-import { performFrameAction, selectFrame } from '@test/canvasActions';
+import { performFrameAction, selectFrame } from '@test/editorActions';
 import type { FakeServices } from '@test/fakes/FakeServices';
-import {
-  createSampleServices,
-  pressButton,
-  readStoredProject,
-  renderEditor,
-} from '@test/renderApp';
+import { renderEditor } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
+import { createSampleServices, readStoredProject } from '@test/seededServices';
 import { screen, waitFor } from '@testing-library/react-native';
 import { ServiceError } from '@/services/ServiceError';
 
@@ -14,8 +11,8 @@ const PROJECT = createProject({
   frames: [createPhotoFrame({ id: 'photo' }), createTextFrame({ id: 'text', x: 2.5 })],
 });
 
-function expectStoredPhoto(services: FakeServices, expected: object): Promise<void> {
-  return waitFor(async () => {
+async function waitForStoredPhoto(services: FakeServices, expected: object): Promise<void> {
+  await waitFor(async () => {
     expect((await readStoredProject(services, PROJECT.id)).frames[0]).toMatchObject(expected);
   });
 }
@@ -40,7 +37,7 @@ describe('a screen reader', () => {
 
     await performFrameAction('photo', action);
 
-    await expectStoredPhoto(services, expected);
+    await waitForStoredPhoto(services, expected);
   });
 
   it('deletes a frame', async () => {

@@ -1,7 +1,7 @@
-import { observablePrimitive } from '@legendapp/state';
 import { createPhotoFrame, createProject, createTextFrame } from '@test/builders';
-import { selectFrame } from '@test/canvasActions';
-import { pressButton, renderEditor } from '@test/renderApp';
+import { selectFrame } from '@test/editorActions';
+import { renderEditor } from '@test/renderApp';
+import { pressButton } from '@test/screenActions';
 import { findWorkletErrors } from '@test/workletClosures';
 import { screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -56,48 +56,5 @@ describe('the canvas', () => {
 
     expect(mockHookCallbacks).not.toHaveLength(0);
     expect(findWorkletErrors(mockHookCallbacks)).toEqual([]);
-  });
-});
-
-describe('findWorkletErrors', () => {
-  it('reports a function without the directive, however deeply it is called', () => {
-    const getLimit = (): number => 1;
-    const getRange = (): number[] => {
-      'worklet';
-      return [0, getLimit()];
-    };
-    const onUpdate = (): void => {
-      'worklet';
-      getRange();
-    };
-
-    expect(findWorkletErrors({ onUpdate })).toEqual([
-      'onUpdate.getRange.getLimit is not a worklet',
-    ]);
-  });
-
-  it('reports a worklet that is declared after its caller', () => {
-    function onUpdate(): void {
-      'worklet';
-      getLimit();
-    }
-    function getLimit(): number {
-      'worklet';
-      return 1;
-    }
-
-    expect(findWorkletErrors({ onUpdate })).toEqual([
-      'onUpdate.getLimit is captured before its declaration',
-    ]);
-  });
-
-  it('reports a captured observable', () => {
-    const store = { count$: observablePrimitive(0) };
-    const onUpdate = (): void => {
-      'worklet';
-      store.count$.set(1);
-    };
-
-    expect(findWorkletErrors({ onUpdate })).toEqual(['onUpdate.store.count$ is an observable']);
   });
 });

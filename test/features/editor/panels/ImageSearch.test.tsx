@@ -1,12 +1,8 @@
 import { createProject } from '@test/builders';
+import { waitForStoredProject } from '@test/editorActions';
 import { createFakeServices, type FakeServices } from '@test/fakes/FakeServices';
-import {
-  pressButton,
-  pressByRole,
-  readStoredProject,
-  renderEditor,
-  resizeWindow,
-} from '@test/renderApp';
+import { renderEditor, resizeWindow } from '@test/renderApp';
+import { layOutLists, pressButton, pressByRole } from '@test/screenActions';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { ServiceError } from '@/services/ServiceError';
@@ -15,9 +11,8 @@ let services: FakeServices;
 
 /** The list renders no tile until it has a size. */
 async function layOutResults(): Promise<void> {
-  const list = await screen.findByTestId('search-results');
-  const layout = { x: 0, y: 0, width: 390, height: 300 };
-  await act(async () => fireEvent(list, 'layout', { nativeEvent: { layout } }));
+  await screen.findByTestId('search-results');
+  await layOutLists();
 }
 
 async function openStickerResults(): Promise<void> {
@@ -29,12 +24,6 @@ async function openBackgroundResults(): Promise<void> {
   await pressButton('Background');
   await pressByRole('radio', 'Search');
   await layOutResults();
-}
-
-async function waitForStoredProject(expected: object): Promise<void> {
-  await waitFor(async () =>
-    expect(await readStoredProject(services, 'project-1')).toMatchObject(expected)
-  );
 }
 
 /** Suspends the next download, and returns the function that completes it. */
@@ -54,12 +43,12 @@ beforeEach(async () => {
 });
 
 describe('Sticker panel', () => {
-  it('places the chosen sticker from its local file', async () => {
+  it('adds the chosen sticker from its local file', async () => {
     await openStickerResults();
 
     await pressButton('Red sticker');
 
-    await waitForStoredProject({
+    await waitForStoredProject(services, {
       frames: [{ remoteId: 'st_104', localPath: expect.stringMatching(/^downloads\//) }],
     });
   });
@@ -82,7 +71,7 @@ describe('Sticker panel', () => {
     expect(services.fileStorage.downloadFile).toHaveBeenCalledTimes(1);
   });
 
-  it('reports full storage and places nothing', async () => {
+  it('reports full storage and adds nothing', async () => {
     await openStickerResults();
     const error = new ServiceError('storage-full', 'no space left');
     jest.spyOn(services.fileStorage, 'downloadFile').mockRejectedValue(error);
@@ -93,7 +82,7 @@ describe('Sticker panel', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });
 
-  it('reports a failed download and places nothing', async () => {
+  it('reports a failed download and adds nothing', async () => {
     await openStickerResults();
     services.searchClient.setErrorCode('bad-response');
 
@@ -160,7 +149,9 @@ describe('Background search', () => {
 
     await pressByRole('radio', 'Green tile');
 
-    await waitForStoredProject({ background: { type: 'search', isTile: true, sourceWidth: 256 } });
+    await waitForStoredProject(services, {
+      background: { type: 'search', isTile: true, sourceWidth: 256 },
+    });
   });
 
   it('marks the applied background', async () => {

@@ -1,8 +1,9 @@
 import { createProject } from '@test/builders';
+import { closePanelAndReadProject, dragSlider } from '@test/editorActions';
 import type { FakeServices } from '@test/fakes/FakeServices';
 import { buildLandscapes } from '@test/layout/layoutBuilders';
-import { closePanelAndReadProject, dragSlider } from '@test/panelActions';
-import { pressButton, pressByRole, renderEditor } from '@test/renderApp';
+import { renderEditor } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
 import { screen, within } from '@testing-library/react-native';
 import type { Project } from '@/document/schema';
 

@@ -1,8 +1,13 @@
 import { createProject, createTextFrame } from '@test/builders';
-import { selectFrame } from '@test/canvasActions';
+import {
+  closePanelAndReadProject,
+  dragSlider,
+  pressSwatch,
+  selectFrame,
+} from '@test/editorActions';
 import type { FakeServices } from '@test/fakes/FakeServices';
-import { closePanelAndReadProject, dragSlider, pressSwatch } from '@test/panelActions';
-import { pressButton, pressByRole, renderEditor } from '@test/renderApp';
+import { renderEditor } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import type { TextFrame } from '@/document/schema';

@@ -1,8 +1,14 @@
 import { createPhotoFrame, createProject } from '@test/builders';
-import { selectFrame } from '@test/canvasActions';
+import {
+  closePanelAndReadProject,
+  dragSlider,
+  moveSlider,
+  pressSwatch,
+  selectFrame,
+} from '@test/editorActions';
 import type { FakeServices } from '@test/fakes/FakeServices';
-import { closePanelAndReadProject, dragSlider, moveSlider, pressSwatch } from '@test/panelActions';
-import { pressButton, pressByRole, renderEditor } from '@test/renderApp';
+import { renderEditor } from '@test/renderApp';
+import { pressButton, pressByRole } from '@test/screenActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { PhotoFrame } from '@/document/schema';
 import { Scene } from '@/rendering/Scene';

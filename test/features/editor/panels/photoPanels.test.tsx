@@ -1,14 +1,11 @@
-import { createPhotoFrame, createPhotoSource, createProject } from '@test/builders';
-import { selectFrame } from '@test/canvasActions';
+import { createPhotoFrame, createProject } from '@test/builders';
+import { selectFrame, waitForStoredProject } from '@test/editorActions';
 import { pressPhotos } from '@test/photoGridActions';
-import {
-  createSampleServices,
-  pressButton,
-  readStoredProject,
-  renderEditor,
-} from '@test/renderApp';
-import { screen, waitFor } from '@testing-library/react-native';
-import { dropPhoto } from '@/document/dropPhoto';
+import { renderEditor } from '@test/renderApp';
+import { CORRUPT_FILE } from '@test/samplePhotos';
+import { pressButton } from '@test/screenActions';
+import { createSampleServices } from '@test/seededServices';
+import { screen } from '@testing-library/react-native';
 import { createRange } from '@/utils/createRange';
 
 const FULL_PROJECT = createProject({
@@ -48,9 +45,7 @@ describe('Add photo', () => {
 
   it('names a corrupt file and stays open', async () => {
     const services = await createSampleServices();
-    await services.photoLibrary.addLibraryPhotos([
-      { fileName: 'broken.jpg', bytes: new Uint8Array(3) },
-    ]);
+    await services.photoLibrary.addLibraryPhotos([CORRUPT_FILE]);
     await renderEditor(createProject(), services);
     await pressButton('Add photo');
 
@@ -71,27 +66,6 @@ describe('Add photo', () => {
   });
 });
 
-describe('dropPhoto', () => {
-  const source = createPhotoSource({ sourceWidth: 1000, sourceHeight: 1000 });
-
-  it('centers the frame on the point', () => {
-    const project = dropPhoto(createProject(), 'dropped', source, { x: 2, y: 0.5 });
-
-    expect(project.frames).toMatchObject([{ id: 'dropped', x: 2, y: 0.5 }]);
-  });
-
-  it('keeps a frame dropped in a corner inside the canvas', () => {
-    const [frame] = dropPhoto(createProject(), 'dropped', source, { x: 3, y: 0 }).frames;
-
-    expect(frame.x).toBeCloseTo(2.65);
-    expect(frame.y).toBeCloseTo(0.35);
-  });
-
-  it('adds nothing at the limit', () => {
-    expect(dropPhoto(FULL_PROJECT, 'dropped', source, { x: 2, y: 0.5 })).toBe(FULL_PROJECT);
-  });
-});
-
 describe('Replace photo', () => {
   it('keeps the geometry and adjustments of the frame', async () => {
     const frame = createPhotoFrame({ width: 0.5, rotation: 10, warmth: 20 });
@@ -101,11 +75,9 @@ describe('Replace photo', () => {
 
     await pressPhotos([1]);
 
-    await waitFor(async () =>
-      expect((await readStoredProject(services, 'project-1')).frames).toMatchObject([
-        { assetRef: 'library://travel-bridge.jpg', width: 0.5, rotation: 10, warmth: 20 },
-      ])
-    );
+    await waitForStoredProject(services, {
+      frames: [{ assetRef: 'library://travel-bridge.jpg', width: 0.5, rotation: 10, warmth: 20 }],
+    });
   });
 
   it('closes when Undo removes the frame', async () => {
