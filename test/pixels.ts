@@ -37,7 +37,7 @@ export function joinPixels(images: Pixels[]): Pixels {
   return { width: width * images.length, height, data };
 }
 
-/** Returns the share of pixels in which a channel differs by more than `tolerance`. */
+/** Returns the fraction of pixels in which a channel differs by more than `tolerance`. */
 export function getMismatchRatio(first: Pixels, second: Pixels, tolerance: number): number {
   let mismatchCount = 0;
   for (let offset = 0; offset < first.data.length; offset += 4) {

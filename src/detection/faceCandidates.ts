@@ -1,5 +1,5 @@
 import { decodeModelOutput, type FaceModelOutput, type ScoredRect } from '@/detection/faceModel';
-import { intersectRects, type Rect, type Size } from '@/document/geometry';
+import { getArea, intersectRects, type Rect, type Size } from '@/document/geometry';
 import type { Box } from '@/document/schema';
 
 const MIN_FACE_SCORE = 0.6;
@@ -7,21 +7,17 @@ const MIN_FACE_SCORE = 0.6;
 const MIN_CANDIDATE_SCORE = 0.35;
 /** In pixels. The model's score falls off for narrower faces. */
 const SMALL_FACE_WIDTH = 20;
-/** Share of the photo's short side. Smaller detections are mostly texture, and never a subject. */
+/** Fraction of the photo's short side. Smaller detections are mostly texture, never a subject. */
 const MIN_FACE_SIZE = 0.025;
-/** Candidates show the same face when they share more than this part of the smaller one. */
+/** Candidates are one face when they overlap by more than this fraction of the smaller one. */
 const SAME_FACE_OVERLAP = 0.5;
-/** A candidate is partial when its tile holds less than this part of it. */
-const MIN_SHARE_IN_TILE = 0.95;
+/** A candidate is partial when its tile holds less than this fraction of it. */
+const MIN_FRACTION_IN_TILE = 0.95;
 
 /** The rectangle lies inside the photo and is normalized to 0..1. */
 export interface FaceCandidate extends ScoredRect {
   /** True when the edge of the tile cut the face, which makes the rectangle unreliable. */
   isPartial: boolean;
-}
-
-function getArea(size: Size | null): number {
-  return size ? size.width * size.height : 0;
 }
 
 /** Converts the model's output for one tile of an image. */
@@ -44,7 +40,7 @@ export function getFaceCandidates(
       width: rect.width / width,
       height: rect.height / height,
       score: detection.score,
-      isPartial: getArea(intersectRects(rect, tile)) < getArea(rect) * MIN_SHARE_IN_TILE,
+      isPartial: getArea(intersectRects(rect, tile)) < getArea(rect) * MIN_FRACTION_IN_TILE,
     };
   });
 }

@@ -4,12 +4,12 @@ import { createRange } from '@/utils/createRange';
 
 /** Raster scans alternate between forward (1) and backward (-1). */
 const SCAN_DIRECTIONS = [1, -1, 1];
-/** Below this peak, in 8-bit levels, nothing stands out from the background. */
+/** Below this peak, in 8-bit levels, the image has no salient region. */
 const MIN_PEAK_SALIENCY = 32;
-/** A pixel is salient above this share of the peak. */
-const SALIENT_SHARE = 0.5;
-/** The box omits this share of the salient pixels on each side, so that specks do not widen it. */
-const OUTLIER_SHARE = 0.04;
+/** A pixel is salient above this fraction of the peak. */
+const SALIENT_FRACTION = 0.5;
+/** The box omits this fraction of the salient pixels on each side, as outliers. */
+const OUTLIER_FRACTION = 0.04;
 
 /**
  * Approximates each pixel's minimum barrier distance: the least range of values along any path
@@ -51,7 +51,7 @@ function computeBarrierDistances({ width, height, data }: RgbaImage, channel: nu
 /** Returns the start and the length of the pixels at `coordinates`, without outliers. */
 function getTrimmedSpan(coordinates: number[]): [number, number] {
   const sorted = Uint16Array.from(coordinates).sort();
-  const outlierCount = Math.floor(sorted.length * OUTLIER_SHARE);
+  const outlierCount = Math.floor(sorted.length * OUTLIER_FRACTION);
   const start = sorted[outlierCount];
   return [start, sorted[sorted.length - 1 - outlierCount] + 1 - start];
 }
@@ -68,7 +68,7 @@ export function findSalientBox(image: RgbaImage): Box | null {
     return null;
   }
   const indexes = createRange(saliency.length).filter(
-    (index) => saliency[index] > peak * SALIENT_SHARE
+    (index) => saliency[index] > peak * SALIENT_FRACTION
   );
   const [x, w] = getTrimmedSpan(indexes.map((index) => index % width));
   const [y, h] = getTrimmedSpan(indexes.map((index) => Math.floor(index / width)));

@@ -1,7 +1,7 @@
 import { clampValue } from '@/document/geometry';
 import type { Box } from '@/document/schema';
 
-/** Room for hair, ears and neck around a brow-to-chin box, as shares of its size. */
+/** Padding for hair, ears and neck around a brow-to-chin box, as fractions of its size. */
 const HEAD_MARGINS = { top: 0.6, side: 0.25, bottom: 0.2 };
 
 /** Returns the part of `box` that lies inside the photo. */
@@ -16,7 +16,7 @@ export function clipBox(box: Box): Box {
   };
 }
 
-/** Returns the union of the faces with room for hair, or null when there is no face. */
+/** Returns the union of the faces with padding for hair, or null when there is no face. */
 export function computeHeadBounds(faceBoxes: Box[]): Box | null {
   if (faceBoxes.length === 0) {
     return null;

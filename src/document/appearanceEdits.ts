@@ -1,19 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import { INKS } from '@/document/inks';
+import type { FrameStyle } from '@/document/photoFrame';
 import type { PhotoFrame, Project } from '@/document/schema';
 import { getEdgeClearance, refitCrop } from '@/document/subjectCrop';
 
-export type PhotoAppearance = Pick<
-  PhotoFrame,
-  | 'filterId'
-  | 'filterIntensity'
-  | 'warmth'
-  | 'borderWidth'
-  | 'borderColor'
-  | 'borderStyle'
-  | 'cornerRadius'
-  | 'shadowIntensity'
->;
+export type PhotoAppearance = FrameStyle &
+  Pick<PhotoFrame, 'filterId' | 'filterIntensity' | 'warmth'>;
 
 const DEFAULT_BORDER_WIDTH_PT = 6;
 /** Sprocket holes are recognizable from this width. */

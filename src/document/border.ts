@@ -2,12 +2,12 @@ import { SLIDE_WIDTH_PT } from '@/document/formats';
 import type { Point } from '@/document/geometry';
 import type { PhotoFrame } from '@/document/schema';
 
-/** Width of a film border's left and right sides, as a share of `borderWidth`. */
-const FILM_SIDE_SHARE = 0.25;
+/** Width of a film border's left and right sides, as a fraction of `borderWidth`. */
+const FILM_SIDE_FRACTION = 0.25;
 
 /** Returns the thickness of the vertical (`x`) and horizontal (`y`) sides, in slide widths. */
 export function getBorderInsets(frame: Pick<PhotoFrame, 'borderWidth' | 'borderStyle'>): Point {
   'worklet';
   const thickness = frame.borderWidth / SLIDE_WIDTH_PT;
-  return { x: thickness * (frame.borderStyle === 'film' ? FILM_SIDE_SHARE : 1), y: thickness };
+  return { x: thickness * (frame.borderStyle === 'film' ? FILM_SIDE_FRACTION : 1), y: thickness };
 }

@@ -4,7 +4,7 @@ import type { Box, PhotoFrame } from '@/document/schema';
 
 export type PhotoGeometry = CropGeometry & Pick<PhotoFrame, 'x' | 'y' | 'rotation' | 'mirrored'>;
 
-/** Tolerance for the detector's error on each side of a face, as a share of its size. */
+/** Tolerance for the detector's error on each side of a face, as a fraction of its size. */
 const FACE_TOLERANCE = 0.12;
 
 /** Returns the face enlarged by the detector's tolerance, clipped to the photo. */
@@ -58,7 +58,7 @@ export function countDividers(left: number, right: number): number {
   return Math.max(Math.ceil(right - EPSILON) - Math.floor(left + EPSILON) - 1, 0);
 }
 
-/** Returns the sum, over `rects` moved by `shift`, of the share that a divider cuts off. */
+/** Returns the sum, over `rects` moved by `shift`, of the fraction that a divider cuts off. */
 export function measureDividerCuts(rects: Rect[], shift: number): number {
   'worklet';
   return rects.reduce((total, { x, width }) => {

@@ -53,13 +53,13 @@ function setSideLength(
 }
 
 /** Returns how far `point` must travel along the unit vector `direction` to reach a target. */
-function getSnapTravel(point: Point, direction: Point, axes: Axis[], snap: SnapSettings): number {
+function getSnapDistance(point: Point, direction: Point, axes: Axis[], snap: SnapSettings): number {
   'worklet';
-  const travels = axes.flatMap((axis) => {
+  const distances = axes.flatMap((axis) => {
     const offset = findSnapOffset({ ...point, width: 0, height: 0 }, axis, snap);
     return offset === null ? [] : [offset / direction[axis]];
   });
-  return travels.sort((first, second) => Math.abs(first) - Math.abs(second))[0] ?? 0;
+  return distances.sort((first, second) => Math.abs(first) - Math.abs(second))[0] ?? 0;
 }
 
 /**
@@ -85,7 +85,7 @@ export function resizeFrame(
 
   const draggedLength = startLength + offset.x * direction.x + offset.y * direction.y;
   const draggedPoint = addVectors(origin, scaleVector(direction, draggedLength));
-  const length = draggedLength + getSnapTravel(draggedPoint, direction, snapAxes, snap);
+  const length = draggedLength + getSnapDistance(draggedPoint, direction, snapAxes, snap);
   const resized = isCornerHandle(handle)
     ? scaleFrameWithinLimits(frame, length / startLength)
     : setSideLength(frame, handle, length, measureText);

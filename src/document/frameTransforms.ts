@@ -88,7 +88,7 @@ export function pinchFrame(frame: Frame, drag: Drag, snapThreshold: number): Fra
   const { from, to } = drag;
   const sweptAngle = getAngle(to[0], to[1]) - getAngle(from[0], from[1]);
   const radius = getDistance(to[0], to[1]) / 2;
-  // Fingers always turn a little while they spread, which must not change the rotation.
+  // Every pinch has a small `sweptAngle`, which must not change the rotation.
   const rotation = isWithinSnapAngle(sweptAngle, radius, snapThreshold / 2)
     ? frame.rotation
     : snapRotation(frame.rotation + sweptAngle, radius, snapThreshold);

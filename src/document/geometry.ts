@@ -49,6 +49,12 @@ export function getFrameBounds(frame: FrameGeometry): Rect {
   return { x: frame.x - width / 2, y: frame.y - height / 2, width, height };
 }
 
+/** Null, which is an empty intersection, has an area of 0. */
+export function getArea(size: Size | null): number {
+  'worklet';
+  return size ? size.width * size.height : 0;
+}
+
 /** Returns the overlap of two rectangles, or null when it has no area. */
 export function intersectRects(first: Rect, second: Rect): Rect | null {
   'worklet';

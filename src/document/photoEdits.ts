@@ -7,8 +7,8 @@ import { buildPhotoFrame } from '@/document/photoFrame';
 import type { PhotoFrame, PhotoSource, Project } from '@/document/schema';
 import { cropToSubject, refitCrop } from '@/document/subjectCrop';
 
-/** Share of the slide's width or height that an added photo takes. */
-const ADDED_PHOTO_SHARE = 0.7;
+/** Fraction of the slide's width or height that an added photo takes. */
+const ADDED_PHOTO_FRACTION = 0.7;
 
 /** Adds a photo, uncropped, in the middle of a slide. */
 export function addPhoto(
@@ -21,8 +21,8 @@ export function addPhoto(
   const fitScale = Math.min(1 / sourceWidth, getSlideHeight(project.format) / sourceHeight);
   const frame = buildPhotoFrame(frameId, source, {
     ...getSlideCenter(project, slideIndex),
-    width: Math.max(sourceWidth * fitScale * ADDED_PHOTO_SHARE, MIN_FRAME_SIZE),
-    height: Math.max(sourceHeight * fitScale * ADDED_PHOTO_SHARE, MIN_FRAME_SIZE),
+    width: Math.max(sourceWidth * fitScale * ADDED_PHOTO_FRACTION, MIN_FRAME_SIZE),
+    height: Math.max(sourceHeight * fitScale * ADDED_PHOTO_FRACTION, MIN_FRAME_SIZE),
     rotation: 0,
   });
   return addFrame(project, frame);
@@ -61,17 +61,17 @@ export function swapPhotos(project: Project, first: PhotoFrame, second: PhotoFra
   return updateFrame(updateFrame(project, movePhoto(first, second)), movePhoto(second, first));
 }
 
-function fillRect(project: Project, frame: PhotoFrame, { x, y, width, height }: Rect): Project {
+function setPhotoRect(project: Project, frame: PhotoFrame, { x, y, width, height }: Rect): Project {
   const geometry = { x: x + width / 2, y: y + height / 2, width, height, rotation: 0 };
   return updateFrame(project, refitCrop({ ...frame, ...geometry }));
 }
 
 export function fillSlide(project: Project, frame: PhotoFrame, slideIndex: number): Project {
-  return fillRect(project, frame, getSlideRect(project, slideIndex));
+  return setPhotoRect(project, frame, getSlideRect(project, slideIndex));
 }
 
 /** The photo also moves to the back, where it hides no other frame. */
 export function spanAllSlides(project: Project, frame: PhotoFrame): Project {
   const frames = [frame, ...project.frames.filter((other) => other.id !== frame.id)];
-  return fillRect({ ...project, frames }, frame, { x: 0, y: 0, ...getCanvasSize(project) });
+  return setPhotoRect({ ...project, frames }, frame, { x: 0, y: 0, ...getCanvasSize(project) });
 }

@@ -2,6 +2,19 @@ import type { FrameGeometry } from '@/document/geometry';
 import type { PhotoFrame, PhotoSource, Project } from '@/document/schema';
 import { cropToSubject } from '@/document/subjectCrop';
 
+export type FrameStyle = Pick<
+  PhotoFrame,
+  'borderWidth' | 'borderColor' | 'borderStyle' | 'cornerRadius' | 'shadowIntensity'
+>;
+
+export const DEFAULT_FRAME_STYLE: FrameStyle = {
+  borderWidth: 0,
+  borderColor: '#FFFFFF',
+  borderStyle: 'solid',
+  cornerRadius: 0,
+  shadowIntensity: 0,
+};
+
 const DEFAULT_FILTER_INTENSITY = 70;
 
 /** Returns an unstyled, unfiltered frame with the automatic crop. */
@@ -23,11 +36,7 @@ export function buildPhotoFrame(
     filterId: null,
     filterIntensity: DEFAULT_FILTER_INTENSITY,
     warmth: 0,
-    borderWidth: 0,
-    borderColor: '#FFFFFF',
-    borderStyle: 'solid',
-    cornerRadius: 0,
-    shadowIntensity: 0,
+    ...DEFAULT_FRAME_STYLE,
   });
 }
 

@@ -78,7 +78,7 @@ const photoSourceSchema = z.object({
   assetRef: z.string().min(1),
   sourceWidth: pixelCountSchema,
   sourceHeight: pixelCountSchema,
-  /** The union of the faces with room for hair, or else the salient region. */
+  /** The union of the faces with padding for hair, or else the salient region. */
   subjectBox: boxSchema.nullable(),
   /** Brow to chin, without hair. */
   faceBoxes: z.array(boxSchema),

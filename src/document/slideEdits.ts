@@ -14,7 +14,7 @@ export function addSlide(project: Project): Project {
   return { ...project, slideCount: project.slideCount + 1, templateId: null };
 }
 
-/** Returns the frame as it is once the slide is gone, or null when it goes with the slide. */
+/** Returns `frame` after the removal of `slideIndex`, or null when it lies only on that slide. */
 function removeSlideFromFrame(frame: Frame, slideIndex: number, slideCount: number): Frame | null {
   const bounds = getFrameBounds(frame);
   const left = Math.max(bounds.x, 0);
@@ -37,8 +37,8 @@ function removeSlideFromFrame(frame: Frame, slideIndex: number, slideCount: numb
     return refitCrop({ ...frame, x: (mapX(left) + mapX(right)) / 2, width });
   }
   // Any other frame moves intact onto the neighbor that it overlaps, or straddles both.
-  const side = Number(extendsRight) - Number(extendsLeft);
-  const x = slideIndex + (side * bounds.width) / 2;
+  const offset = extendsRight ? bounds.width / 2 : -bounds.width / 2;
+  const x = extendsLeft && extendsRight ? slideIndex : slideIndex + offset;
   return clampFrameHorizontally({ ...frame, x }, slideCount - 1);
 }
 

@@ -13,7 +13,7 @@ export interface Guide {
 }
 
 export interface SnapSettings {
-  /** The edges and center lines of these rectangles attract. */
+  /** A frame snaps to the edges and center lines of these rectangles. */
   targets: Rect[];
   /** In slide widths. */
   threshold: number;

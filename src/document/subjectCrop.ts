@@ -14,7 +14,7 @@ import type { Box, PhotoFrame } from '@/document/schema';
 type EdgeStyle = Pick<PhotoFrame, 'borderWidth' | 'borderStyle' | 'cornerRadius'>;
 export type SubjectGeometry = PhotoGeometry & EdgeStyle & Pick<PhotoFrame, 'subjectBox'>;
 
-/** What the crop needs to know about a photo's faces, whatever the frame. */
+/** The face geometry that the crop reads. It does not depend on the frame. */
 export interface FaceRegions {
   paddedFaces: Box[];
   /** The union of the faces, then that of the padded faces. Empty when there is no face. */
@@ -28,16 +28,16 @@ interface Interval {
 }
 
 const WHOLE_PHOTO: Box = { x: 0, y: 0, w: 1, h: 1 };
-/** How far a rounded corner cuts into the frame on each axis, as a share of its radius. */
-const CORNER_INSET_SHARE = 1 - Math.SQRT1_2;
-/** Share of the free height that goes above the heads, which puts the eyes in the upper half. */
-const HEADROOM_SHARE = 0.3;
+/** How far a rounded corner cuts into the frame on each axis, as a fraction of its radius. */
+const CORNER_INSET_FRACTION = 1 - Math.SQRT1_2;
+/** Fraction of the free height that goes above the heads, which puts the eyes in the upper half. */
+const HEADROOM_FRACTION = 0.3;
 
 /** Returns the distance from the frame's edges within which the photo may be hidden. */
 export function getEdgeClearance(style: EdgeStyle): Point {
   'worklet';
   const border = getBorderInsets(style);
-  const cornerInset = (style.cornerRadius / SLIDE_WIDTH_PT) * CORNER_INSET_SHARE;
+  const cornerInset = (style.cornerRadius / SLIDE_WIDTH_PT) * CORNER_INSET_FRACTION;
   return { x: border.x + cornerInset, y: border.y + cornerInset };
 }
 
@@ -127,7 +127,7 @@ export function findCropCenter(
   const hasFaces = paddedFaces.length > 0;
   const subject = frame.subjectBox ?? unions[0] ?? WHOLE_PHOTO;
   const freeHeight = Math.max((frame.height - 2 * clearance.y) / photoSize.height - subject.h, 0);
-  const offsetY = hasFaces ? freeHeight * (0.5 - HEADROOM_SHARE) : 0;
+  const offsetY = hasFaces ? freeHeight * (0.5 - HEADROOM_FRACTION) : 0;
   const x = clampValue(subject.x + subject.w / 2, xInterval.start, xInterval.end);
   return {
     x: hasFaces ? avoidDividers(frame, paddedFaces, x, xInterval) : x,

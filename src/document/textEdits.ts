@@ -56,6 +56,14 @@ export function normalizeText(text: string): string {
     .normalize('NFC');
 }
 
+function getCommonSuffixLength(first: string[], second: string[]): number {
+  let length = 0;
+  while (length < first.length && first.at(-1 - length) === second.at(-1 - length)) {
+    length += 1;
+  }
+  return length;
+}
+
 /** Shortens the part of `text` that was inserted into `previousText`, by whole graphemes. */
 export function limitTextLength(text: string, previousText: string): string {
   let excessLength = text.length - MAX_TEXT_LENGTH;
@@ -63,11 +71,8 @@ export function limitTextLength(text: string, previousText: string): string {
     return text;
   }
   const graphemes = collectGraphemes(text);
-  const previousGraphemes = collectGraphemes(previousText);
-  let endIndex = graphemes.length;
-  while (endIndex > 0 && graphemes[endIndex - 1] === previousGraphemes.pop()) {
-    endIndex -= 1;
-  }
+  const endIndex =
+    graphemes.length - getCommonSuffixLength(graphemes, collectGraphemes(previousText));
   let startIndex = endIndex;
   while (startIndex > 0 && excessLength > 0) {
     startIndex -= 1;

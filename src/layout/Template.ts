@@ -1,12 +1,7 @@
 import type { Rect } from '@/document/geometry';
 import type { InkId } from '@/document/inks';
-import type { PhotoFrame } from '@/document/schema';
+import type { FrameStyle } from '@/document/photoFrame';
 import type { LayoutPhoto } from '@/layout/layoutPhoto';
-
-export type FrameStyle = Pick<
-  PhotoFrame,
-  'borderWidth' | 'borderColor' | 'borderStyle' | 'cornerRadius' | 'shadowIntensity'
->;
 
 /** The input of a template. Lengths are in slide widths. */
 export interface LayoutContext {

@@ -35,7 +35,7 @@ function createBackground(kind: Template['background'], frame: PhotoFrame): Back
 }
 
 /** Moves text or a sticker from a removed slide to the same position on the last one. */
-function keepOnCanvas(frame: Frame, project: Project, slideCount: number): Frame {
+function moveOffRemovedSlides(frame: Frame, project: Project, slideCount: number): Frame {
   const bounds = getFrameBounds(frame);
   if (slideCount >= project.slideCount || bounds.x + bounds.width <= slideCount) {
     return frame;
@@ -74,7 +74,7 @@ export function applyTemplate(project: Project, template: Template, slideCount: 
   );
   const overlays = project.frames
     .filter((frame) => frame.kind !== 'photo')
-    .map((frame) => keepOnCanvas(frame, project, slideCount));
+    .map((frame) => moveOffRemovedSlides(frame, project, slideCount));
   return {
     ...project,
     ...settings,

@@ -17,7 +17,7 @@ function shortenByPixels(length: number, maxLength: number): number {
 }
 
 /** Shortens one side of `rect`, as little as possible, until a covering crop holds `box`. */
-export function shrinkToHoldBox(rect: Rect, frame: PhotoFrame, box: Box | null): Rect {
+export function shrinkToContainBox(rect: Rect, frame: PhotoFrame, box: Box | null): Rect {
   if (!box) {
     return rect;
   }

@@ -1,15 +1,7 @@
-import { getPhotoFrames } from '@/document/photoFrame';
+import { DEFAULT_FRAME_STYLE, type FrameStyle, getPhotoFrames } from '@/document/photoFrame';
 import type { Frame, PhotoFrame, Project } from '@/document/schema';
 import { refitLayoutCrop } from '@/layout/layoutCrop';
-import type { FrameStyle, Template } from '@/layout/Template';
-
-const PLAIN_STYLE: FrameStyle = {
-  borderWidth: 0,
-  borderColor: '#FFFFFF',
-  borderStyle: 'solid',
-  cornerRadius: 0,
-  shadowIntensity: 0,
-};
+import type { Template } from '@/layout/Template';
 
 /** A template's full-bleed photos keep square corners. */
 function canRoundCorners(project: Project, frame: Frame): frame is PhotoFrame {
@@ -37,9 +29,9 @@ export function getFrameStyle(
   isFullBleed: boolean
 ): Partial<FrameStyle> {
   if (isFullBleed) {
-    return PLAIN_STYLE;
+    return DEFAULT_FRAME_STYLE;
   }
-  const style = { ...PLAIN_STYLE, ...template.frameStyle };
+  const style = { ...DEFAULT_FRAME_STYLE, ...template.frameStyle };
   if (project.templateId !== template.id) {
     return style;
   }

@@ -8,7 +8,7 @@ import { getPhotoFrames } from '@/document/photoFrame';
 import type { Project } from '@/document/schema';
 import { strip } from '@/layout/templates/strip';
 
-/** A strip that shows a smaller share of the photo's width cuts much of it. */
+/** A panorama counts as cut when a smaller fraction of its width is visible. */
 const MIN_VISIBLE_WIDTH = 0.9;
 
 interface DividedFace {

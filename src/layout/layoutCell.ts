@@ -1,7 +1,7 @@
 import { getSlideHeight, SLIDE_WIDTH_PT, SLIDE_WIDTH_PX } from '@/document/formats';
 import { clampValue, EPSILON, type Rect } from '@/document/geometry';
 import type { LayoutCell, PhotoFrame, Project } from '@/document/schema';
-import { shrinkToHoldBox } from '@/layout/faceFit';
+import { shrinkToContainBox } from '@/layout/faceFit';
 import { refitLayoutCrop } from '@/layout/layoutCrop';
 import { getFaceBounds } from '@/layout/layoutPhoto';
 import { convertToGeometry, insetRect } from '@/layout/rects';
@@ -96,6 +96,10 @@ export function positionInCell(frame: PhotoFrame, settings: CellSettings): Photo
     return frame;
   }
   const cellRect = snapToPixels(getCellRect(frame.layoutCell, settings));
-  const rect = shrinkToHoldBox(cellRect, frame, frame.isCropManual ? null : getFaceBounds(frame));
+  const rect = shrinkToContainBox(
+    cellRect,
+    frame,
+    frame.isCropManual ? null : getFaceBounds(frame)
+  );
   return refitLayoutCrop({ ...frame, ...convertToGeometry(rect, frame.rotation) });
 }

@@ -24,7 +24,7 @@ export function getFaceBounds(frame: PhotoFrame): Box | null {
   return uniteBoxes(getFaceRegions(frame.faceBoxes).paddedFaces);
 }
 
-/** Returns the faces with room for hair, or null when there is no face. */
+/** Returns the faces with padding for hair, or null when there is no face. */
 export function getHeadBounds(frame: PhotoFrame): Box | null {
   const faceBounds = getFaceBounds(frame);
   return faceBounds && uniteBoxes([faceBounds, frame.subjectBox ?? faceBounds]);

@@ -1,5 +1,5 @@
 import { EPSILON, type Rect } from '@/document/geometry';
-import { shrinkToHoldBox } from '@/layout/faceFit';
+import { shrinkToContainBox } from '@/layout/faceFit';
 import { getHeadBounds } from '@/layout/layoutPhoto';
 import { getCellBounds, resizeRect } from '@/layout/rects';
 import { getCoverCost, getPositionCost } from '@/layout/search/costs';
@@ -17,7 +17,7 @@ const OFF_CENTER_WEIGHT = 0.5;
 
 /** Returns the largest centered part of the cell that shows the heads, with no face over a slide wide. */
 function fitHeads({ photo, rect }: Cell): Rect {
-  const headRect = shrinkToHoldBox(rect, photo.frame, getHeadBounds(photo.frame));
+  const headRect = shrinkToContainBox(rect, photo.frame, getHeadBounds(photo.frame));
   const width = Math.min(headRect.width, ...photo.faceRegions.paddedFaces.map(({ w }) => 1 / w));
   return resizeRect(rect, { width, height: Math.min(rect.height, width / photo.aspect) });
 }
@@ -28,7 +28,7 @@ function fitHeads({ photo, rect }: Cell): Rect {
  */
 function narrowSpanningCell(cell: Cell, { slideHeight }: LayoutContext): Cell {
   const { photo, rect } = cell;
-  const faceRect = shrinkToHoldBox(rect, photo.frame, photo.faceBounds);
+  const faceRect = shrinkToContainBox(rect, photo.frame, photo.faceBounds);
   if (rect.width <= 1 || faceRect.width > rect.width - EPSILON) {
     return cell;
   }
@@ -47,7 +47,7 @@ function narrowSpanningCell(cell: Cell, { slideHeight }: LayoutContext): Cell {
 }
 
 function trimSlivers(cell: Cell): Cell {
-  const rect = shrinkToHoldBox(cell.rect, cell.photo.frame, cell.photo.faceBounds);
+  const rect = shrinkToContainBox(cell.rect, cell.photo.frame, cell.photo.faceBounds);
   const { left, right } = getOverhangs(getCellBounds({ ...cell, rect }));
   const leftTrim = left < Math.min(SLIVER_WIDTH, rect.width / 2) ? left : 0;
   const rightTrim = right < Math.min(SLIVER_WIDTH, rect.width / 2) ? right : 0;
@@ -57,7 +57,7 @@ function trimSlivers(cell: Cell): Cell {
     : cell;
 }
 
-/** Repairs what the search had no way to avoid. */
+/** Narrows a `cell` that cannot contain its faces, then trims its slivers. */
 export function refineCell(cell: Cell, context: LayoutContext): Cell {
   return trimSlivers(narrowSpanningCell(cell, context));
 }

@@ -6,11 +6,11 @@ const REPEAT_SUFFIX = ':repeat';
 /** Returns a second frame of the same photo, which the next layout removes. */
 export function repeatFrame(frame: PhotoFrame, existingFrames: PhotoFrame[]): PhotoFrame {
   const repeated = { ...frame, id: `${frame.id}${REPEAT_SUFFIX}`, isCropManual: false };
-  const isIdTaken = existingFrames.some(({ id }) => id === repeated.id);
-  return isIdTaken ? repeatFrame(repeated, existingFrames) : repeated;
+  const hasIdConflict = existingFrames.some(({ id }) => id === repeated.id);
+  return hasIdConflict ? repeatFrame(repeated, existingFrames) : repeated;
 }
 
-/** Returns the photos to lay out. A repeated frame counts only once its original is gone. */
+/** Returns the photos to lay out. A repeated frame counts only once its original is deleted. */
 export function getLayoutFrames(project: Project): PhotoFrame[] {
   const frames = getPhotoFrames(project);
   const originals = frames.filter(({ id }) => !id.endsWith(REPEAT_SUFFIX));

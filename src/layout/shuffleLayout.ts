@@ -19,8 +19,8 @@ export function canShuffleLayout(project: Project): boolean {
 
 /** Applies the template's next variation or, when it has none, moves the first photo to the end. */
 export function shuffleLayout(project: Project): Project {
-  for (let count = 1; count <= MAX_ATTEMPT_COUNT; count += 1) {
-    const layoutSeed = project.layoutSeed + count;
+  for (let seedOffset = 1; seedOffset <= MAX_ATTEMPT_COUNT; seedOffset += 1) {
+    const layoutSeed = project.layoutSeed + seedOffset;
     const variation = changeSlideCount({ ...project, layoutSeed }, project.slideCount);
     if (hasMovedPhoto(project, variation)) {
       return variation;

@@ -6,7 +6,7 @@ const MAX_DECODED_PIXEL_COUNT = 52_000_000;
 /** A decode of more pixels than an ordinary camera photo has is large. */
 const MAX_SMALL_DECODE_PIXEL_COUNT = 13_000_000;
 
-function getScaleToFit({ width, height }: Size, maxPixelCount: number): number {
+export function getScaleToFit({ width, height }: Size, maxPixelCount: number): number {
   return Math.min(1, Math.sqrt(maxPixelCount / (width * height)));
 }
 

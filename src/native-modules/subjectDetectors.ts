@@ -1,4 +1,5 @@
 import type { Box } from '@/document/schema';
+import { getScaleToFit } from '@/native-modules/computeDecodePlan';
 import { callNative } from '@/native-modules/nativeError';
 import { createModelDetector } from '@/services/createModelDetector';
 import type { PhotoDecoder } from '@/services/PhotoDecoder';
@@ -18,7 +19,7 @@ export function createVisionDetector(
 ): SubjectDetector {
   return {
     async detectSubjects(uri, source) {
-      const scale = Math.min(1, Math.sqrt(VISION_PIXEL_COUNT / (source.width * source.height)));
+      const scale = getScaleToFit(source, VISION_PIXEL_COUNT);
       const scaleLength = (length: number): number => Math.max(1, Math.round(length * scale));
       const { data, width, height } = await photoDecoder.decodeRegion(
         uri,

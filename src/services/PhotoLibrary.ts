@@ -6,7 +6,7 @@ export interface Album {
   photoCount: number;
 }
 
-export interface LibraryPhoto {
+interface LibraryPhoto {
   /** The library id. It contains "://" and is stable across launches. */
   assetRef: string;
 }
@@ -34,7 +34,7 @@ export interface PhotoLibrary {
   getPhotos(request: PhotoPageRequest): Promise<PhotoPage>;
   /** Returns the URI that expo-image and `PhotoDecoder` read. */
   getUri(assetRef: string): string;
-  /** Returns the original file name, for messages, or null when the asset is gone. */
+  /** Returns the original file name, for messages, or null when the asset does not exist. */
   getFileName(assetRef: string): Promise<string | null>;
   /** Copies the JPEG at `fileUri` into the library. Rejects with `storage-full` or `access-denied`. */
   savePhoto(fileUri: string): Promise<void>;

@@ -1,6 +1,6 @@
-export type SystemFace = 'sys1' | 'sys2' | 'sys3' | 'sys4';
+type SystemFace = 'sys1' | 'sys2' | 'sys3' | 'sys4';
 
-export interface FontFile {
+interface FontFile {
   family: string;
   uri: string;
 }

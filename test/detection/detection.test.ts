@@ -174,7 +174,7 @@ describe('findSalientBox', () => {
     expect(findSalientBox(image)).toEqual({ x: 0.7, y: 0.4, w: 0.2, h: 0.4 });
   });
 
-  it('leaves a distant speck out of the box', () => {
+  it('excludes a distant outlier from the box', () => {
     const image = createLandscape();
     fillImageRect(image, { x: 28, y: 8, width: 8, height: 8 }, [230, 30, 30]);
     fillImageRect(image, { x: 3, y: 3, width: 1, height: 1 }, [230, 30, 30]);
@@ -188,7 +188,7 @@ describe('findSalientBox', () => {
 });
 
 describe('computeHeadBounds', () => {
-  it('joins the faces and adds most room above them', () => {
+  it('joins the faces and adds most padding above them', () => {
     const bounds = computeHeadBounds([
       { x: 0.2, y: 0.3, w: 0.2, h: 0.2 },
       { x: 0.6, y: 0.4, w: 0.2, h: 0.2 },

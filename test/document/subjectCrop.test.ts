@@ -41,7 +41,7 @@ describe('cropToSubject', () => {
     expect(isCutByFrame(frame, face)).toBe(false);
   });
 
-  it('leaves less room above a head than below it', () => {
+  it('leaves a smaller margin above a head than below it', () => {
     const frame = cropToSubject(createFrame([{ x: 0.4, y: 0.46, w: 0.2, h: 0.1 }], TALL_PHOTO));
 
     // The head spans 0.4 to 0.58, and the crop is 0.5 high.

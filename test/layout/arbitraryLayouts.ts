@@ -20,15 +20,15 @@ export const COUNT_COMBINATIONS = createRange(MAX_PHOTO_COUNT).flatMap((photoInd
 const SOURCE_WIDTHS = [500, 1688, 2250, 3000, 4000, 4500, 5333, 9000, 30_000];
 const SOURCE_HEIGHT = 3000;
 
-function createShareArbitrary(minPercent: number, maxPercent: number): fc.Arbitrary<number> {
+function createFractionArbitrary(minPercent: number, maxPercent: number): fc.Arbitrary<number> {
   return fc.integer({ min: minPercent, max: maxPercent }).map((percent) => percent / 100);
 }
 
-/** `size` is a share of the photo's short side; `x` and `y` are shares of the room that is left. */
+/** `size` is a fraction of the photo's short side; `x` and `y` are fractions of the free space. */
 const faceArbitrary = fc.record({
-  size: createShareArbitrary(4, 60),
-  x: createShareArbitrary(0, 100),
-  y: createShareArbitrary(0, 100),
+  size: createFractionArbitrary(4, 60),
+  x: createFractionArbitrary(0, 100),
+  y: createFractionArbitrary(0, 100),
 });
 
 const sourceArbitrary = fc

@@ -39,7 +39,7 @@ async function createSlowFixture(durationMs: number) {
 afterEach(() => jest.useRealTimers());
 
 describe('buildPhotoSource', () => {
-  it('prefers the faces, with room for hair, to the salient region', () => {
+  it('prefers the faces, with padding for hair, to the salient region', () => {
     const faceBoxes = [{ x: 0.2, y: 0.3, w: 0.2, h: 0.2 }];
 
     const { subjectBox } = buildPhotoSource(ASSET_REF, INFO, { ...SUBJECTS, faceBoxes });

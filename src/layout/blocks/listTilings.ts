@@ -13,18 +13,18 @@ function listAllTilings(tiles: Tiling[]): Tiling[] {
   }
   const tilings: Tiling[] = [];
   for (let splitIndex = 1; splitIndex < tiles.length; splitIndex += 1) {
-    const seconds = listAllTilings(tiles.slice(splitIndex));
+    const secondTilings = listAllTilings(tiles.slice(splitIndex));
     for (const first of listAllTilings(tiles.slice(0, splitIndex))) {
       // A row that starts with a row equals one from an earlier split, and so does such a column.
       for (const direction of DIRECTIONS.filter((other) => other !== first.direction)) {
-        tilings.push(...seconds.map((second) => joinTilings(direction, first, second)));
+        tilings.push(...secondTilings.map((second) => joinTilings(direction, first, second)));
       }
     }
   }
   return tilings;
 }
 
-function joinAll(direction: Direction, tilings: Tiling[]): Tiling {
+function joinAllTilings(direction: Direction, tilings: Tiling[]): Tiling {
   return tilings.reduce((first, second) => joinTilings(direction, first, second));
 }
 
@@ -34,8 +34,8 @@ function createGrid(tiles: Tiling[], lineCount: number, direction: Direction): T
     Math.round((lineIndex * tiles.length) / lineCount);
   const lines = createRange(lineCount)
     .map((lineIndex) => tiles.slice(getStartIndex(lineIndex), getStartIndex(lineIndex + 1)))
-    .map((line) => joinAll(direction === 'row' ? 'column' : 'row', line));
-  return joinAll(direction, lines);
+    .map((line) => joinAllTilings(direction === 'row' ? 'column' : 'row', line));
+  return joinAllTilings(direction, lines);
 }
 
 function listGrids(tiles: Tiling[]): Tiling[] {

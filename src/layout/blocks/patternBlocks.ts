@@ -5,7 +5,7 @@ import { fitAspect, insetRect } from '@/layout/rects';
 import { getStretchCost } from '@/layout/search/costs';
 import type { LayoutContext } from '@/layout/Template';
 
-/** A photo's area, as shares of its block's. */
+/** A photo's area, as fractions of its block's. */
 type Slot = [x: number, y: number, width: number, height: number];
 
 /** A designed composition: one slot for each photo, back to front. */

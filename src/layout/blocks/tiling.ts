@@ -7,28 +7,28 @@ export type Direction = 'row' | 'column';
 /** A rectangle split recursively in two, so that each photo has a part of a given aspect. */
 export type Tiling = {
   aspect: number;
-  /** The share of the area that the smallest photo has. */
-  minShare: number;
+  /** The fraction of the area that the smallest photo has. */
+  minFraction: number;
 } & (
   | { direction: null; photo: LayoutPhoto }
   | { direction: Direction; first: Tiling; second: Tiling }
 );
 
-const FIT_ITERATION_COUNT = 4;
+const MAX_ITERATION_COUNT = 4;
 
 export function createTile(photo: LayoutPhoto, aspect = photo.aspect): Tiling {
-  return { direction: null, photo, aspect, minShare: 1 };
+  return { direction: null, photo, aspect, minFraction: 1 };
 }
 
-function getFirstShare(direction: Direction, first: Tiling, second: Tiling): number {
+function getFirstFraction(direction: Direction, first: Tiling, second: Tiling): number {
   return (direction === 'row' ? first.aspect : second.aspect) / (first.aspect + second.aspect);
 }
 
 export function joinTilings(direction: Direction, first: Tiling, second: Tiling): Tiling {
-  const share = getFirstShare(direction, first, second);
-  const aspect = direction === 'row' ? first.aspect / share : first.aspect * share;
-  const minShare = Math.min(first.minShare * share, second.minShare * (1 - share));
-  return { direction, first, second, aspect, minShare };
+  const fraction = getFirstFraction(direction, first, second);
+  const aspect = direction === 'row' ? first.aspect / fraction : first.aspect * fraction;
+  const minFraction = Math.min(first.minFraction * fraction, second.minFraction * (1 - fraction));
+  return { direction, first, second, aspect, minFraction };
 }
 
 /** Returns a key that is equal for tilings of the same structure. */
@@ -53,16 +53,16 @@ function splitRect(tiling: Tiling, rect: Rect): Cell[] {
   }
   const { direction, first, second } = tiling;
   const { x, y, width, height } = rect;
-  const share = getFirstShare(direction, first, second);
+  const fraction = getFirstFraction(direction, first, second);
   const [firstRect, secondRect] =
     direction === 'row'
       ? [
-          { x, y, width: width * share, height },
-          { x: x + width * share, y, width: width * (1 - share), height },
+          { x, y, width: width * fraction, height },
+          { x: x + width * fraction, y, width: width * (1 - fraction), height },
         ]
       : [
-          { x, y, width, height: height * share },
-          { x, y: y + height * share, width, height: height * (1 - share) },
+          { x, y, width, height: height * fraction },
+          { x, y: y + height * fraction, width, height: height * (1 - fraction) },
         ];
   return splitRect(first, firstRect).concat(splitRect(second, secondRect));
 }
@@ -72,11 +72,10 @@ export function fillRect(tiling: Tiling, rect: Rect): Cell[] {
   const aspect = rect.width / rect.height;
   let fitted = tiling;
   let stretch = 1;
-  for (
-    let count = 0;
-    count < FIT_ITERATION_COUNT && Math.abs(fitted.aspect - aspect) > EPSILON;
-    count += 1
-  ) {
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
+    if (Math.abs(fitted.aspect - aspect) <= EPSILON) {
+      break;
+    }
     stretch *= aspect / fitted.aspect;
     fitted = stretchTiling(tiling, stretch);
   }

@@ -16,13 +16,13 @@ interface TilingOptions {
 }
 
 /** The number of tilings of each photo count that enter the search. */
-const SHORTLIST_LENGTH = 3;
+const MAX_CANDIDATE_COUNT = 3;
 /** A photo below this fraction of the mean area makes the tiling unbalanced. */
 const MIN_RELATIVE_AREA = 0.45;
 const IMBALANCE_WEIGHT = 8;
 
 function getImbalanceCost(tiling: Tiling, photoCount: number): number {
-  return IMBALANCE_WEIGHT * Math.max(MIN_RELATIVE_AREA - tiling.minShare * photoCount, 0);
+  return IMBALANCE_WEIGHT * Math.max(MIN_RELATIVE_AREA - tiling.minFraction * photoCount, 0);
 }
 
 function createTilingBlock(
@@ -62,7 +62,7 @@ export function listTilingBlocks(
         return { tiling, cost: stretchCost + getImbalanceCost(tiling, photoCount) };
       })
       .sort((first, second) => first.cost - second.cost)
-      .slice(0, SHORTLIST_LENGTH)
+      .slice(0, MAX_CANDIDATE_COUNT)
       .map(({ tiling }) => createTilingBlock(context, tiling, photoCount, options));
   });
 }

@@ -1,6 +1,6 @@
 import { countDividers, measureDividerCuts } from '@/document/faces';
-import { EPSILON, intersectRects, type Rect } from '@/document/geometry';
-import { shrinkToHoldBox } from '@/layout/faceFit';
+import { EPSILON, getArea, intersectRects, type Rect } from '@/document/geometry';
+import { shrinkToContainBox } from '@/layout/faceFit';
 import type { MeasuredCell } from '@/layout/search/measureCell';
 import { getOverhangs, MIN_OVERHANG, SLIVER_WIDTH } from '@/layout/search/slivers';
 import type { Cell } from '@/layout/Template';
@@ -8,7 +8,7 @@ import type { Cell } from '@/layout/Template';
 /** A cost of 1 is about as bad as cropping 40% of one photo. */
 const WEIGHTS = {
   stretch: 4,
-  heavyCrop: 6,
+  excessCrop: 6,
   croppedSubject: 1.5,
   croppedHair: 12,
   reshape: 6,
@@ -18,23 +18,19 @@ const WEIGHTS = {
   shortOverhang: 1.5,
   dividedSubject: 0.5,
   dividedFace: 3,
-  dividedFaceShare: 24,
+  dividedFaceFraction: 24,
   coveredSubject: 5,
   coveredFace: 12,
-  weakCover: 4,
+  smallCover: 4,
 };
-/** A crop that keeps a smaller share of the photo is heavy. */
-const MIN_KEPT_SHARE = 0.6;
+/** A crop that keeps a smaller fraction of the photo is excessive. */
+const MIN_VISIBLE_FRACTION = 0.6;
 /** A cell with a shorter side, in slide widths, is small. */
 const MIN_CELL_SIDE = 0.45;
-/** The share of slide 1 that the first photo fills in a strong cover. */
-const COVER_SHARE = 0.6;
+/** The fraction of slide 1 that the first photo must fill to have no cover cost. */
+const COVER_FRACTION = 0.6;
 /** A subject that is wider than this, in slide widths, may cross a divider at no cost. */
 const MAX_COMPACT_SUBJECT_WIDTH = 0.8;
-
-function getArea(rect: Rect | null): number {
-  return rect ? rect.width * rect.height : 0;
-}
 
 function isDivided({ x, width }: Rect): boolean {
   return countDividers(x, x + width) > 0;
@@ -47,12 +43,12 @@ export function getStretchCost(stretch: number): number {
 
 function getCropCost({ photo, rect }: Cell): number {
   const stretch = rect.width / rect.height / photo.aspect;
-  const keptShare = Math.min(stretch, 1 / stretch);
+  const visibleFraction = Math.min(stretch, 1 / stretch);
   const { subjectBox } = photo.frame;
   const subjectLength = (stretch < 1 ? subjectBox?.w : subjectBox?.h) ?? 0;
-  const subjectLoss = subjectLength > keptShare ? 1 - keptShare / subjectLength : 0;
+  const subjectLoss = subjectLength > visibleFraction ? 1 - visibleFraction / subjectLength : 0;
   return (
-    WEIGHTS.heavyCrop * Math.max(MIN_KEPT_SHARE - keptShare, 0) +
+    WEIGHTS.excessCrop * Math.max(MIN_VISIBLE_FRACTION - visibleFraction, 0) +
     (photo.faceBounds ? WEIGHTS.croppedHair : WEIGHTS.croppedSubject) * subjectLoss
   );
 }
@@ -62,7 +58,7 @@ function getReshapeCost({ photo, rect }: Cell): number {
     return 0;
   }
   const areaLoss =
-    1 - getArea(shrinkToHoldBox(rect, photo.frame, photo.faceBounds)) / getArea(rect);
+    1 - getArea(shrinkToContainBox(rect, photo.frame, photo.faceBounds)) / getArea(rect);
   return areaLoss > EPSILON ? WEIGHTS.reshape + WEIGHTS.reshapedArea * areaLoss : 0;
 }
 
@@ -86,7 +82,7 @@ function getDividerCost({ bounds, faces, subject }: MeasuredCell): number {
     (overhang < MIN_OVERHANG ? WEIGHTS.shortOverhang : 0) +
     (isSubjectDivided ? WEIGHTS.dividedSubject : 0) +
     WEIGHTS.dividedFace * faces.filter(isDivided).length +
-    WEIGHTS.dividedFaceShare * measureDividerCuts(faces, 0)
+    WEIGHTS.dividedFaceFraction * measureDividerCuts(faces, 0)
   );
 }
 
@@ -117,6 +113,6 @@ export function getPositionCost(measured: MeasuredCell, lowerCells: MeasuredCell
 /** Returns a cost that grows as the first photo fills less of slide 1. */
 export function getCoverCost({ rect }: Cell, slideHeight: number): number {
   const firstSlide = { x: 0, y: 0, width: 1, height: slideHeight };
-  const share = getArea(intersectRects(rect, firstSlide)) / slideHeight;
-  return WEIGHTS.weakCover * Math.max(1 - share / COVER_SHARE, 0);
+  const fraction = getArea(intersectRects(rect, firstSlide)) / slideHeight;
+  return WEIGHTS.smallCover * Math.max(1 - fraction / COVER_FRACTION, 0);
 }

@@ -19,7 +19,7 @@ export interface Step {
   cost: number;
 }
 
-/** Limits the steps whose cells are scored for one edge, to this divided by the photo count. */
+/** Divided by the photo count, it gives the number of steps that are evaluated for one edge. */
 const EVALUATION_BUDGET = 48;
 /** Larger, because every complete layout ends at this one edge. */
 const LAST_EDGE_BUDGET = 480;
@@ -33,7 +33,7 @@ function selectCheapestSteps(steps: Step[], right: number, count: number): Step[
       break;
     }
     const width = right - path.right;
-    if (width <= 0 || width > (block.maxWidth ?? width)) {
+    if (width <= 0 || width > (block.maxWidth ?? Number.POSITIVE_INFINITY)) {
       continue;
     }
     const cost = baseCost + block.photoCount * getStretchCost(width / block.naturalWidth);

@@ -26,41 +26,45 @@ const TWO_SLIDE_PATTERNS: Pattern[] = [
   [[0, 0.58, 1 / 3, 0.42], [1 / 3, 0.58, 1 / 3, 0.42], [2 / 3, 0.58, 1 / 3, 0.42]],
   [[0, 0, 1 / 3, 0.42], [1 / 3, 0, 1 / 3, 0.42], [2 / 3, 0, 1 / 3, 0.42]],
 ];
+const PATTERN_GROUPS = [
+  { slideCount: 1, patterns: ONE_SLIDE_PATTERNS },
+  { slideCount: 2, patterns: TWO_SLIDE_PATTERNS },
+];
 const PATTERN_MAX_STRETCH = 2.4;
-const BARE_BACKDROP_COST = 2.5;
+const NO_INSET_COST = 2.5;
 /** For each photo of a plain grid, which is the fallback when every inset would cover a face. */
 const GRID_COST = 4;
 
 function listBackdropBlocks(context: LayoutContext, photos: LayoutPhoto[]): Block[] {
   const [photo, ...insetPhotos] = photos;
-  const bare: Block = {
-    kind: 'bare',
+  const fullBleedBlock: Block = {
+    kind: 'full-bleed',
     photoCount: 1,
     naturalWidth: photo.aspect * context.slideHeight,
-    cost: BARE_BACKDROP_COST,
+    cost: NO_INSET_COST,
     createCells: (left, right) => [createFullBleedCell(context, photo, left, right)],
   };
   const options = { padding: context.margin, maxStretch: PATTERN_MAX_STRETCH };
-  const withInsets = [ONE_SLIDE_PATTERNS, TWO_SLIDE_PATTERNS].flatMap((patterns, index) =>
+  const insetBlocks = PATTERN_GROUPS.flatMap(({ slideCount, patterns }) =>
     listPatternBlocks(context, insetPhotos, patterns, options).map(
       (insets): Block => ({
         kind: insets.kind,
         photoCount: insets.photoCount + 1,
-        naturalWidth: index + 1,
-        maxWidth: index + 1,
-        cost: getStretchCost((index + 1) / bare.naturalWidth),
+        naturalWidth: slideCount,
+        maxWidth: slideCount,
+        cost: getStretchCost(slideCount / fullBleedBlock.naturalWidth),
         createCells: (left, right) => [
-          ...bare.createCells(left, right),
+          ...fullBleedBlock.createCells(left, right),
           ...insets.createCells(left, right),
         ],
       })
     )
   );
-  const grids = listSlideBlocks(context, photos).map((block) => ({
+  const gridBlocks = listSlideBlocks(context, photos).map((block) => ({
     ...block,
     cost: block.cost + GRID_COST * block.photoCount,
   }));
-  return [bare, ...withInsets, ...grids];
+  return [fullBleedBlock, ...insetBlocks, ...gridBlocks];
 }
 
 /** Full-bleed photos with the following ones set on top as small prints. */

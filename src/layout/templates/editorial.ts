@@ -25,8 +25,8 @@ const PATTERN_OPTIONS = { padding: 0.06, maxStretch: 2 };
 const MAX_FEATURE_WIDTH = 1.36;
 /** Negative, so that features recur although they crop more than the groups do. */
 const FEATURE_COST = -1.5;
-/** The share of the canvas that a single photo fills; the rest is room for a caption. */
-const SINGLE_PHOTO_SHARE = 0.8;
+/** The fraction of the canvas that a single photo fills; the rest is left for a caption. */
+const SINGLE_PHOTO_FRACTION = 0.8;
 
 function createFeatureBlock(context: LayoutContext, photo: LayoutPhoto): Block {
   return {
@@ -53,7 +53,7 @@ export const editorial: Template = {
   }),
   arrangePhotos(context) {
     if (context.photos.length === 1) {
-      const right = context.slideCount * SINGLE_PHOTO_SHARE;
+      const right = context.slideCount * SINGLE_PHOTO_FRACTION;
       return [createFullBleedCell(context, context.photos[0], 0, right)];
     }
     return arrangeBlocks(context, {

@@ -12,6 +12,7 @@ const MIN_OUTER_GAP = 0.08;
 const ROW_HEIGHT_FACTOR = 1.25;
 /** Below 1, so that fewer and taller rows are preferred. */
 const ROW_COUNT_FACTOR = 0.85;
+const MAX_ROW_COUNT = 3;
 
 /** Continuous bands of perforated film that run off both ends of the canvas. */
 export const film: Template = {
@@ -29,7 +30,11 @@ export const film: Template = {
     const freeHeight = slideHeight - 2 * MIN_OUTER_GAP;
     const singleRowHeight = slideCount / photos.reduce((sum, { aspect }) => sum + aspect, 0);
     const idealRowCount = ROW_COUNT_FACTOR * Math.sqrt(freeHeight / singleRowHeight);
-    const rowCount = clampValue(Math.round(idealRowCount), 1, Math.min(photos.length, 3));
+    const rowCount = clampValue(
+      Math.round(idealRowCount),
+      1,
+      Math.min(photos.length, MAX_ROW_COUNT)
+    );
     const rowHeight = Math.min(
       singleRowHeight * rowCount * ROW_HEIGHT_FACTOR,
       (freeHeight + ROW_GAP) / rowCount - ROW_GAP

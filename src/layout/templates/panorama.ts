@@ -11,8 +11,8 @@ import type { Cell, LayoutContext, Template } from '@/layout/Template';
 
 const MIN_PANORAMA_SLIDE_COUNT = 2;
 const MAX_PANORAMA_SLIDE_COUNT = 7;
-/** An earlier photo is preferred while its score is at least this share of the best. */
-const SIMILAR_SCORE_SHARE = 0.8;
+/** An earlier photo is preferred while its score is at least this fraction of the best. */
+const SIMILAR_SCORE_FRACTION = 0.8;
 
 /** A wide photo suits the panorama, and one with faces suits it half as well. */
 function getPanoramaScore({ aspect, faceBounds }: LayoutPhoto): number {
@@ -24,7 +24,7 @@ function countFullViews(photoCount: number): number {
   return photoCount < MAX_PHOTO_COUNT ? 1 : 0;
 }
 
-function countLeastOtherSlides(photoCount: number): number {
+function getMinOtherSlideCount(photoCount: number): number {
   return getStandardSlideRange(photoCount - 1).minimum + countFullViews(photoCount);
 }
 
@@ -45,7 +45,7 @@ function arrangeUncropped(
   }).map(({ photo, rect }) => ({ photo, rect: { ...rect, x: rect.x + left } }));
 }
 
-/** The widest photo spans the first slides. The others follow, and its full view closes. */
+/** The widest photo spans the first slides. The others follow, and its full view is last. */
 export const panorama: Template = {
   id: 'panorama',
   label: 'Panorama',
@@ -55,27 +55,26 @@ export const panorama: Template = {
   marginScope: 'slide',
   idealPhotosPerSlide: 1.4,
   getSlideRange: (photoCount) => ({
-    minimum: MIN_PANORAMA_SLIDE_COUNT + countLeastOtherSlides(photoCount),
+    minimum: MIN_PANORAMA_SLIDE_COUNT + getMinOtherSlideCount(photoCount),
     maximum: MAX_PANORAMA_SLIDE_COUNT + photoCount,
   }),
   arrangePhotos(context) {
     const { photos, slideCount, slideHeight } = context;
     const widest = photos.reduce((best, other) =>
-      getPanoramaScore(best) >= getPanoramaScore(other) * SIMILAR_SCORE_SHARE ? best : other
+      getPanoramaScore(best) >= getPanoramaScore(other) * SIMILAR_SCORE_FRACTION ? best : other
     );
     const others = photos.filter((photo) => photo !== widest);
     const repeatedFrame = repeatFrame(
       widest.frame,
       photos.map(({ frame }) => frame)
     );
-    const fullViews = countFullViews(photos.length)
-      ? [createLayoutPhoto(repeatedFrame, photos.length)]
-      : [];
+    const fullViews =
+      countFullViews(photos.length) > 0 ? [createLayoutPhoto(repeatedFrame, photos.length)] : [];
     const fullViewLeft = slideCount - fullViews.length;
     const panoramaRight = clampValue(
       Math.max(Math.round(widest.aspect * slideHeight), MIN_PANORAMA_SLIDE_COUNT),
       fullViewLeft - others.length,
-      slideCount - countLeastOtherSlides(photos.length)
+      slideCount - getMinOtherSlideCount(photos.length)
     );
     return [
       createFullBleedCell(context, widest, 0, panoramaRight),

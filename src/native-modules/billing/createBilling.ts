@@ -30,7 +30,7 @@ export function createBilling(store: Store, productIds: Record<ProductKind, stri
     return { ...product, localizedPrice };
   }
 
-  /** Either product is proof, so that Pro still lapses after one is withdrawn from sale. */
+  /** One listed product suffices, so that Pro still lapses after the other is delisted. */
   async function assertStoreIsReachable(): Promise<void> {
     if ((await store.getPrice(yearlyProduct)) === null) {
       await fetchProduct(lifetimeProduct);

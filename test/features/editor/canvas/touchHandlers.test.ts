@@ -77,7 +77,7 @@ it('commits a move, a pinch and another move in one touch as one edit', async ()
   ]);
 });
 
-it('reverts the move of a wide frame when a second finger starts a zoom', async () => {
+it('reverts the move of a wide frame when a second pointer starts a zoom', async () => {
   const options = createOptions(WIDE_PHOTO);
 
   dragPointers(options, [200], [180]);

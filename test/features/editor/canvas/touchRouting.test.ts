@@ -22,16 +22,16 @@ const WIDE_PHOTO = createPhotoFrame({ x: 600, y: 250, width: 1200, height: 490 }
 
 describe('chooseOperation', () => {
   it.each<[string, Frame, number[][], string]>([
-    ['one finger on the selection', PHOTO, [[200, 200]], 'move'],
-    ['one finger beside the selection', PHOTO, [[40, 400]], 'navigate'],
-    ['one finger near a corner', PHOTO, [[312, 262]], 'resize'],
-    ['one finger on the rotate handle', PHOTO, [[200, 284]], 'rotate'],
-    ['one finger on the edge of a sticker', createStickerFrame(GEOMETRY), [[299, 200]], 'move'],
-    ['one finger on the top edge of text', createTextFrame(GEOMETRY), [[200, 151]], 'move'],
-    ['one finger on a tiny frame', { ...PHOTO, width: 16, height: 16 }, [[202, 202]], 'move'],
-    ['one finger on the visible edge handle of a wide frame', WIDE_PHOTO, [[358, 495]], 'resize'],
+    ['one pointer on the selection', PHOTO, [[200, 200]], 'move'],
+    ['one pointer beside the selection', PHOTO, [[40, 400]], 'navigate'],
+    ['one pointer near a corner', PHOTO, [[312, 262]], 'resize'],
+    ['one pointer on the rotate handle', PHOTO, [[200, 284]], 'rotate'],
+    ['one pointer on the edge of a sticker', createStickerFrame(GEOMETRY), [[299, 200]], 'move'],
+    ['one pointer on the top edge of text', createTextFrame(GEOMETRY), [[200, 151]], 'move'],
+    ['one pointer on a tiny frame', { ...PHOTO, width: 16, height: 16 }, [[202, 202]], 'move'],
+    ['one pointer on the visible edge handle of a wide frame', WIDE_PHOTO, [[358, 495]], 'resize'],
     [
-      'two fingers on the selection',
+      'two pointers on the selection',
       PHOTO,
       [
         [160, 200],
@@ -40,7 +40,7 @@ describe('chooseOperation', () => {
       'pinch',
     ],
     [
-      'two fingers beside the selection',
+      'two pointers beside the selection',
       PHOTO,
       [
         [160, 400],
@@ -49,7 +49,7 @@ describe('chooseOperation', () => {
       'navigate',
     ],
     [
-      'two fingers on a frame wider than the view',
+      'two pointers on a frame wider than the view',
       WIDE_PHOTO,
       [
         [160, 200],

@@ -23,7 +23,7 @@ const PHONE: BoardLayout = { freeSize: { width: 365, height: 500 }, canvasSize: 
 const TABLET: BoardLayout = { freeSize: { width: 1180, height: 512 }, canvasSize: CANVAS_SIZE };
 const FIRST_SLIDE = fitSlide(0, PHONE);
 
-function createFingers(...xValues: number[]): { x: number; y: number }[] {
+function createPointers(...xValues: number[]): { x: number; y: number }[] {
   return xValues.map((x) => ({ x, y: 200 }));
 }
 
@@ -42,8 +42,8 @@ describe('fitSlide', () => {
 });
 
 describe('dragViewport', () => {
-  it('keeps the canvas point between the fingers while zooming', () => {
-    const drag = { from: createFingers(200, 240), to: createFingers(160, 280) };
+  it('keeps the canvas point between the pointers while zooming', () => {
+    const drag = { from: createPointers(200, 240), to: createPointers(160, 280) };
 
     const viewport = dragViewport(FIRST_SLIDE, drag, PHONE);
 
@@ -54,13 +54,13 @@ describe('dragViewport', () => {
   });
 
   it('zooms out no further than the whole strip', () => {
-    const drag = { from: createFingers(0, 360), to: createFingers(179, 181) };
+    const drag = { from: createPointers(0, 360), to: createPointers(179, 181) };
 
     expect(dragViewport(FIRST_SLIDE, drag, PHONE).scale).toBe(33.3);
   });
 
   it('resists a drag past the first slide', () => {
-    const drag = { from: createFingers(100), to: createFingers(200) };
+    const drag = { from: createPointers(100), to: createPointers(200) };
 
     expect(dragViewport(FIRST_SLIDE, drag, PHONE).x).toBeCloseTo(46);
   });
