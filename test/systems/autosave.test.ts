@@ -77,14 +77,23 @@ it('reports a failed write', async () => {
   expect(hasSaveError$.peek()).toBe(true);
 });
 
-it('retries a failed write after 3 s and clears the error', async () => {
-  const { editName, hasSaveError$ } = startEditing();
+it('retries a failed write after 3 s', async () => {
+  const { editName } = startEditing();
   saveProject.mockRejectedValueOnce(new Error('disk full'));
 
   editName('A');
   await jest.advanceTimersByTimeAsync(4000);
 
   expect(getWrittenNames()).toEqual(['A', 'A']);
+});
+
+it('clears the error after a successful retry', async () => {
+  const { editName, hasSaveError$ } = startEditing();
+  saveProject.mockRejectedValueOnce(new Error('disk full'));
+
+  editName('A');
+  await jest.advanceTimersByTimeAsync(4000);
+
   expect(hasSaveError$.peek()).toBe(false);
 });
 

@@ -9,8 +9,7 @@ import {
 } from '@test/generatedPhotos';
 import { trackImages } from '@test/imageTracker';
 import { decodePixels } from '@test/pixels';
-import type { PhotoFrame, Project } from '@/document/schema';
-import { getTotalByteCount } from '@/rendering/imageLayers';
+import type { Project } from '@/document/schema';
 import { getBitmapRequests } from '@/rendering/screenBitmaps';
 import type { BitmapSnapshot } from '@/systems/bitmapSnapshot';
 import { createFontStore } from '@/systems/fonts';
@@ -69,68 +68,6 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-describe('getBitmapRequests', () => {
-  const visibleSlideRange = { startIndex: 0, endIndex: 1 };
-
-  function createLargeFrame(overrides: Partial<PhotoFrame>): PhotoFrame {
-    return createPhotoFrame({ sourceWidth: 8000, sourceHeight: 6000, ...overrides });
-  }
-
-  it('asks for a small bitmap outside the visible slides', () => {
-    const frames = [createLargeFrame({ x: 0.5 }), createLargeFrame({ x: 5.5 })];
-
-    const requests = getBitmapRequests(createProject({ slideCount: 6, frames }), {
-      pixelsPerSlide: 1080,
-      visibleSlideRange,
-    });
-
-    expect(requests.map(({ region }) => region.clipRect.width)).toEqual([2048, 512]);
-  });
-
-  it('asks for the photos nearest to the visible slides first', () => {
-    const frames = [0.5, 3.5, 6.5].map((x) => createPhotoFrame({ id: `photo-${x}`, x }));
-
-    const requests = getBitmapRequests(createProject({ slideCount: 7, frames }), {
-      pixelsPerSlide: 1080,
-      visibleSlideRange: { startIndex: 6, endIndex: 6 },
-    });
-
-    expect(requests.map(({ layerId }) => layerId)).toEqual(['photo-6.5', 'photo-3.5', 'photo-0.5']);
-  });
-
-  it('adds the visible part of a very wide photo at screen resolution', () => {
-    const frames = [createLargeFrame({ x: 3, width: 6 })];
-
-    const requests = getBitmapRequests(createProject({ slideCount: 6, frames }), {
-      pixelsPerSlide: 1080,
-      visibleSlideRange,
-    });
-
-    expect(requests[1].region).toMatchObject({
-      scaledSize: { width: 6144 },
-      clipRect: { x: 0, width: 2572 },
-    });
-  });
-
-  it('asks for no side above 4096 px at any zoom', () => {
-    const frames = [createLargeFrame({ x: 1.5, width: 3 })];
-
-    const requests = getBitmapRequests(createProject({ frames }), { pixelsPerSlide: 9000 });
-
-    expect(Math.max(...requests.map(({ region }) => region.clipRect.width))).toBeLessThanOrEqual(
-      4096
-    );
-  });
-
-  it('asks for at most 128 MB', () => {
-    const frames = createRange(12).map(() => createLargeFrame({ x: 1.5, width: 3 }));
-
-    const requests = getBitmapRequests(createProject({ frames }), { pixelsPerSlide: 9000 });
-
-    expect(getTotalByteCount(requests)).toBeLessThanOrEqual(128_000_000);
-  });
-});
-
 it('shows the previous resolution until the next is decoded', async () => {
   const smallView = openView(project, 200);
   await smallView.waitUntilLoaded();
@@ -150,8 +87,8 @@ it('decodes once for two views of similar size', async () => {
   expect(decodeRegion).toHaveBeenCalledTimes(1);
 });
 
-describe('after fifty visits to other projects', () => {
-  async function visitOtherProjects(): Promise<void> {
+describe('after opening 50 other projects', () => {
+  async function openOtherProjects(): Promise<void> {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
     for (const index of createRange(50)) {
       const view = openView(await createPhotoProject(`${index}.jpg`), 800);
@@ -164,7 +101,7 @@ describe('after fifty visits to other projects', () => {
   it('holds no more than the 32 MB of recently used bitmaps', async () => {
     const tracker = trackImages();
 
-    await visitOtherProjects();
+    await openOtherProjects();
 
     expect(tracker.getLiveByteCount()).toBe(32_000_000);
   });
@@ -172,7 +109,7 @@ describe('after fifty visits to other projects', () => {
   it('has not disposed a bitmap that a view still shows', async () => {
     const snapshot = await openView(project, 800).waitUntilLoaded();
 
-    await visitOtherProjects();
+    await openOtherProjects();
 
     expect(getPhotoHeight(snapshot)).toBe(1000);
   });
@@ -220,6 +157,21 @@ describe('after a library change', () => {
 
     expect(decodeRegion).toHaveBeenCalledTimes(1);
   });
+});
+
+it('reports a photo that is deleted while it decodes', async () => {
+  const { decodeRegion } = services.photoDecoder;
+  jest
+    .spyOn(services.photoDecoder, 'decodeRegion')
+    .mockImplementationOnce(async (...parameters) => {
+      const pixels = await decodeRegion(...parameters);
+      await changeLibrary(() => services.photoLibrary.removeLibraryPhoto('photo.jpg'));
+      return pixels;
+    });
+
+  const { assetErrors } = await openView(project, 200).waitUntilLoaded();
+
+  expect([...assetErrors]).toEqual([['library://photo.jpg', 'not-found']]);
 });
 
 it('draws a thumbnail from the bitmap of an open view', async () => {

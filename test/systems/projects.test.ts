@@ -55,12 +55,19 @@ describe('saving', () => {
 });
 
 describe('replacement on the free tier', () => {
-  it('deletes the old project and its downloads', async () => {
+  it('deletes the old project', async () => {
     const services = await createSeededServices([OLD_PROJECT]);
 
     await (await launchSystems(services)).projects.addProject(NEW_PROJECT, CONFIRMED);
 
     expect(await services.keyValueStorage.getItem('project:old')).toBeNull();
+  });
+
+  it('deletes the downloads of the old project', async () => {
+    const services = await createSeededServices([OLD_PROJECT]);
+
+    await (await launchSystems(services)).projects.addProject(NEW_PROJECT, CONFIRMED);
+
     expect(services.fileStorage.getPaths()).toEqual(['shelf/a.jpg']);
   });
 

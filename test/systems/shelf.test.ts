@@ -56,10 +56,15 @@ describe('sharing in', () => {
     expect(getShelfPaths(systems)).toHaveLength(2);
   });
 
-  it('names and skips a file that is not an image', async () => {
+  it('names a file that is not an image', async () => {
     await shareFiles({ fileName: 'notes.pdf', bytes: Buffer.from('%PDF-1.7') }, COFFEE);
 
     expect(getToastMessage()).toMatch(/^1 photo added to your Shelf\. “notes\.pdf” is /);
+  });
+
+  it('does not store a file that is not an image', async () => {
+    await shareFiles({ fileName: 'notes.pdf', bytes: Buffer.from('%PDF-1.7') }, COFFEE);
+
     expect(services.fileStorage.getPaths()).toHaveLength(1);
   });
 

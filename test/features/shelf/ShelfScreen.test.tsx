@@ -53,11 +53,18 @@ it('explains sharing once it is empty', async () => {
   expect(screen.getByText(/tap Share on a photo and choose Frieze/)).toBeOnTheScreen();
 });
 
-it('withdraws Undo and deletes the files when the screen closes', async () => {
+it('deletes the removed files when the screen closes', async () => {
   await pressButton('Remove all');
 
   await pressButton('Back');
 
   await waitFor(() => expect(services.fileStorage.getPaths()).toEqual([]));
+});
+
+it('hides Undo when the screen closes', async () => {
+  await pressButton('Remove all');
+
+  await pressButton('Back');
+
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
