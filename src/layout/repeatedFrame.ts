@@ -1,3 +1,4 @@
+import { getSlideIndexAt } from '@/document/canvas';
 import { getPhotoFrames } from '@/document/photoFrame';
 import type { PhotoFrame, Project } from '@/document/schema';
 
@@ -14,8 +15,15 @@ export function repeatFrame(frame: PhotoFrame, existingFrames: PhotoFrame[]): Ph
 export function getLayoutFrames(project: Project): PhotoFrame[] {
   const frames = getPhotoFrames(project);
   const originals = frames.filter(({ id }) => !id.endsWith(REPEAT_SUFFIX));
-  return frames.filter(
+  const layoutFrames = frames.filter(
     (frame) =>
       originals.includes(frame) || !originals.some(({ assetRef }) => assetRef === frame.assetRef)
+  );
+  if (project.templateId !== null) {
+    return layoutFrames;
+  }
+  // A manual edit, such as a slide reorder, changes x but not the order of `frames`.
+  return layoutFrames.sort(
+    (first, second) => getSlideIndexAt(project, first.x) - getSlideIndexAt(project, second.x)
   );
 }

@@ -1,4 +1,6 @@
 import { createPhotoFrame, createProject, createTextFrame } from '@test/builders';
+import { buildFromSources } from '@test/layout/layoutBuilders';
+import { getSampleSource, SAMPLE_FILE_NAMES } from '@test/samplePhotos';
 import {
   getBorderColorValues,
   getBorderStyleValues,
@@ -68,9 +70,16 @@ describe('isBackgroundCovered', () => {
   it.each([
     ['photos that meet edge to edge', [firstPhoto, secondPhoto], true],
     ['an empty slide', [firstPhoto], false],
-    ['a narrow gap', [firstPhoto, { ...secondPhoto, x: 1.51 }], false],
+    ['a narrow gap', [firstPhoto, { ...secondPhoto, x: 1.52 }], true],
+    ['a wide gap', [firstPhoto, { ...secondPhoto, x: 1.54 }], false],
     ['round corners', [firstPhoto, { ...secondPhoto, cornerRadius: 12 }], false],
   ])('evaluates %s', (_title, frames, expected) => {
     expect(isBackgroundCovered(createProject({ slideCount: 2, frames }))).toBe(expected);
+  });
+
+  it.each([4, 8, 12])('is true for the default layout of %i photos', (photoCount) => {
+    const project = buildFromSources(SAMPLE_FILE_NAMES.slice(0, photoCount).map(getSampleSource));
+
+    expect(isBackgroundCovered(project)).toBe(true);
   });
 });

@@ -8,6 +8,7 @@ import { getFrameBounds } from '@/document/geometry';
 import { replacePhoto } from '@/document/photoEdits';
 import { getPhotoFrames } from '@/document/photoFrame';
 import type { Project } from '@/document/schema';
+import { moveSlide } from '@/document/slideEdits';
 import { applyTemplate } from '@/layout/applyTemplate';
 import { setCornerRadius } from '@/layout/frameStyle';
 import { canSetSpacing, setMargin, setSpacing } from '@/layout/gapEdits';
@@ -40,6 +41,16 @@ describe('applyTemplate', () => {
     const project = applyTemplate(buildLandscapes(3), scrapbook, 2);
 
     expect(getFrameIds(project)).toEqual(['photo-1', 'photo-2', 'photo-3']);
+  });
+
+  it('keeps the order of reordered slides', () => {
+    const project = moveSlide(applyTemplate(buildLandscapes(3), solo, 3), 2, 0);
+
+    expect(getFrameIds(applyTemplate(project, gallery, 3))).toEqual([
+      'photo-3',
+      'photo-1',
+      'photo-2',
+    ]);
   });
 
   it('keeps the adjustments of a photo', () => {

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { Notice } from '@/components/Notice';
 import type { Project } from '@/document/schema';
 import { useEditor } from '@/features/editor/useEditor';
+import { useSystems } from '@/hooks/useSystems';
 import {
   findDividedFaces,
   findWholePanoramaSlideCount,
@@ -19,6 +20,7 @@ function listDividedFrameIds(project: Project): string[] {
 /** Stays mounted while hidden, so a dismissal lasts until the editor closes. */
 export function LayoutHints({ isVisible }: { isVisible: boolean }): ReactNode {
   const { project$, applyEdit } = useEditor();
+  const { feedback } = useSystems();
   const [isOfferDismissed, setIsOfferDismissed] = useState(false);
   const [isRefitDismissed, setIsRefitDismissed] = useState(false);
   // A face that is on a divider when the editor opens was not put there by an edit.
@@ -38,7 +40,13 @@ export function LayoutHints({ isVisible }: { isVisible: boolean }): ReactNode {
         message="Show the whole panorama?"
         action={{
           label: `Use ${panoramaSlideCount} slides`,
-          onPress: () => applyEdit((current) => changeSlideCount(current, panoramaSlideCount)),
+          onPress() {
+            applyEdit((current) => changeSlideCount(current, panoramaSlideCount));
+            feedback.showToast({
+              message: `The whole panorama now spans ${panoramaSlideCount} slides`,
+              tone: 'success',
+            });
+          },
         }}
         onDismiss={() => setIsOfferDismissed(true)}
       />

@@ -29,11 +29,26 @@ const TOOLS: { panelId: PanelId; label: string; icon: LucideIcon }[] = [
   { panelId: 'slides', label: 'Slides', icon: GalleryHorizontal },
 ];
 
+/** The other tools clear the selection, so that Text adds a caption instead of editing the last. */
+const SELECTION_KEEPING_PANEL_IDS: PanelId[] = ['layout', 'adjust', 'format'];
+
 /** Save stays pinned while the other tools scroll. */
 export function Toolbar(): ReactNode {
   const editor = useEditor();
   const activePanel = useValue(editor.activePanel$);
   const { isToolbarFloating } = useEditorMetrics();
+
+  function togglePanel(panelId: PanelId): void {
+    if (panelId === activePanel) {
+      editor.closePanel();
+      return;
+    }
+    editor.openPanel(panelId);
+    if (!SELECTION_KEEPING_PANEL_IDS.includes(panelId)) {
+      editor.selectFrame(null);
+    }
+  }
+
   return (
     <DockBar label="Tools" className={isToolbarFloating ? 'pr-2.5 pl-4' : 'pr-3 pl-1'}>
       <View className={isToolbarFloating ? 'shrink' : 'shrink grow'}>
@@ -50,15 +65,13 @@ export function Toolbar(): ReactNode {
               label={label}
               isActive={panelId === activePanel}
               className="min-w-[62px]"
-              onPress={() =>
-                panelId === activePanel ? editor.closePanel() : editor.openPanel(panelId)
-              }
+              onPress={() => togglePanel(panelId)}
             />
           ))}
         </ScrollView>
         <EdgeFade edge="right" />
       </View>
-      <Button label="Save" size="small" className="px-5" onPress={() => editor.openPanel('save')} />
+      <Button label="Save" size="small" className="px-5" onPress={() => togglePanel('save')} />
     </DockBar>
   );
 }

@@ -43,6 +43,19 @@ it('leaves the stored project unchanged when it closes without text', async () =
   expect(project).toMatchObject({ frames: [], updatedAt: '2027-01-01T10:00:00.000Z' });
 });
 
+it('adds a second caption while the first is selected', async () => {
+  const services = await renderEditor(createProject({ frames: [createTextFrame()] }));
+  await selectFrame('text-1');
+
+  await pressButton('Text');
+  await typeText('Winter');
+
+  expect((await closePanelAndReadProject(services)).frames).toMatchObject([
+    { text: 'Summer' },
+    { text: 'Winter' },
+  ]);
+});
+
 it('shows the counter at the length limit', async () => {
   await editExistingText();
 

@@ -223,6 +223,6 @@ describe('Background', () => {
 
     await pressButton('Background');
 
-    expect(screen.getByText('Your photos cover the background.')).toBeOnTheScreen();
+    expect(screen.getByText('Your photos cover most of the background.')).toBeOnTheScreen();
   });
 });

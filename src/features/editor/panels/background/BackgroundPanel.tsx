@@ -68,7 +68,7 @@ export function BackgroundPanel(): ReactNode {
       {isCovered && !isList && (
         <Notice
           icon={EyeOff}
-          message="Your photos cover the background."
+          message="Your photos cover most of the background."
           action={{ label: 'Change layout', onPress: () => editor.openPanel('layout') }}
         />
       )}

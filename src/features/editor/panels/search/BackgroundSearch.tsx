@@ -14,7 +14,7 @@ export function BackgroundSearch(): ReactNode {
     editor.applyEdit((project) => setSearchBackground(project, image));
     if (isBackgroundCovered(editor.project$.peek())) {
       feedback.showToast({
-        message: 'Your photos cover the background.',
+        message: 'Your photos cover most of the background.',
         action: { label: 'Change layout', onPress: () => editor.openPanel('layout') },
       });
     }
