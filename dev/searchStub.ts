@@ -5,7 +5,7 @@ import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { getFixedResults, renderFixedImage } from '@test/fakes/searchFixtures';
 
 /** Each switch applies to searches and to images. */
-export interface SearchStubSwitches {
+interface SearchStubSwitches {
   delayMs: number;
   /** Answers with status 500. */
   hasServerError: boolean;

@@ -17,7 +17,7 @@ export async function loadBrowserBlobStore(
   const blobs = new Map([...initialBlobs, ...(await entries<string, Blob>())]);
   const objectUrls = new Map<Blob, string>();
 
-  function forgetBlob(key: string): void {
+  function evictBlob(key: string): void {
     const blob = blobs.get(key);
     if (blob) {
       URL.revokeObjectURL(objectUrls.get(blob) ?? '');
@@ -50,12 +50,12 @@ export async function loadBrowserBlobStore(
     async writeBlob(key, bytes) {
       const blob = new Blob([bytes.slice()]);
       await set(key, blob);
-      forgetBlob(key);
+      evictBlob(key);
       blobs.set(key, blob);
     },
     async deleteBlob(key) {
       await del(key);
-      forgetBlob(key);
+      evictBlob(key);
     },
   };
 }

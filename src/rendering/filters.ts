@@ -64,7 +64,7 @@ export const FILTERS: Record<FilterId, Filter> = {
   },
 };
 
-/** The share of a filter's full strength that intensity 100 applies. */
+/** The fraction of a filter's full strength that intensity 100 applies. */
 const MAX_FILTER_STRENGTH = 0.6;
 /** Rec. 709. */
 const LUMA_WEIGHTS: Rgb = [0.2126, 0.7152, 0.0722];

@@ -10,11 +10,11 @@ import { expandRect } from '@/rendering/pixelGeometry';
 const SHADOW = { sigma: 26, offsetY: 16, opacity: 0.55 };
 export const SHADOW_OVERFLOW_PX = 3 * SHADOW.sigma + SHADOW.offsetY;
 
-/** As shares of the top border's height. */
+/** As fractions of the top border's height. */
 const SPROCKET_HOLE = { width: 0.32, height: 0.44, radius: 0.08, pitch: 0.72 };
 const SPROCKET_HOLE_COLORS = { onDark: '#F2EEE6', onLight: '#1A1A1A' };
 /** The most of the frame's short side that one border covers. */
-const MAX_BORDER_SHARE = 0.4;
+const MAX_BORDER_FRACTION = 0.4;
 
 export function drawShadow(canvas: SkCanvas, frame: PhotoFrame, outline: SkRRect): void {
   'worklet';
@@ -40,7 +40,7 @@ export function drawShadow(canvas: SkCanvas, frame: PhotoFrame, outline: SkRRect
 export function getPhotoOpening(frame: PhotoFrame, outline: SkRRect): SkRRect {
   'worklet';
   const { rect } = outline;
-  const maxInset = Math.min(rect.width, rect.height) * MAX_BORDER_SHARE;
+  const maxInset = Math.min(rect.width, rect.height) * MAX_BORDER_FRACTION;
   const insets = getBorderInsets(frame);
   const insetX = Math.round(Math.min(insets.x * SLIDE_WIDTH_PX, maxInset));
   const insetY = Math.round(Math.min(insets.y * SLIDE_WIDTH_PX, maxInset));

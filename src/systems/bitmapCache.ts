@@ -103,9 +103,11 @@ export function createBitmapCache(
   function requestEntry({ region, isDetail }: BitmapRequest): Entry {
     const key = JSON.stringify(region);
     const entry = entries.get(key) ?? { key, region, isDetail };
-    if (!entries.delete(key)) {
+    if (!entries.has(key)) {
       void limitDecode(loadEntry, entry);
     }
+    // Reinserting moves the entry to the end.
+    entries.delete(key);
     entries.set(key, entry);
     return entry;
   }

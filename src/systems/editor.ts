@@ -40,7 +40,7 @@ export interface Editor extends EditorDocument, Autosave {
   showSlide(slideIndex: number): void;
 }
 
-/** Creates the state of one visit to the editor. */
+/** Creates the state of one editing session. */
 export function createEditor(
   project: Project,
   saveProject: (project: Project) => Promise<void>

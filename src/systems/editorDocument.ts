@@ -28,7 +28,7 @@ function hasSameContent(first: Project, second: Project): boolean {
   return isEqual(first, { ...second, updatedAt: first.updatedAt });
 }
 
-function stampProject(project: Project): Project {
+function setUpdatedAt(project: Project): Project {
   return { ...project, updatedAt: new Date().toISOString() };
 }
 
@@ -59,7 +59,7 @@ export function createEditorDocument(initialProject: Project): EditorDocument {
     if (hasSameContent(project, history.present)) {
       publishProject(history.present);
     } else if (!hasSameContent(project, project$.peek())) {
-      publishProject(stampProject(project));
+      publishProject(setUpdatedAt(project));
     }
   }
 
@@ -67,7 +67,7 @@ export function createEditorDocument(initialProject: Project): EditorDocument {
     commitPreview();
     const nextHistory = step(history);
     if (nextHistory !== history) {
-      history = { ...nextHistory, present: stampProject(nextHistory.present) };
+      history = { ...nextHistory, present: setUpdatedAt(nextHistory.present) };
       publishProject(history.present);
     }
   }

@@ -32,7 +32,7 @@ export function createEntitlementStore({ billing, keyValueStorage }: Services): 
   /** Incremented by each refresh and each answer, so that a late, outdated answer is dropped. */
   let revision = 0;
 
-  async function applyAnswer(entitlement: Entitlement): Promise<void> {
+  async function storeEntitlement(entitlement: Entitlement): Promise<void> {
     revision += 1;
     entitlement$.set(entitlement);
     const json = JSON.stringify({ ...entitlement, lastCheckedAt: new Date().toISOString() });
@@ -46,7 +46,7 @@ export function createEntitlementStore({ billing, keyValueStorage }: Services): 
     const requestRevision = revision;
     const entitlement = await billing.getEntitlement();
     if (revision === requestRevision) {
-      await applyAnswer(entitlement);
+      await storeEntitlement(entitlement);
     }
   }
 
@@ -60,13 +60,13 @@ export function createEntitlementStore({ billing, keyValueStorage }: Services): 
     async purchaseProduct(productId) {
       const result = await billing.purchase(productId);
       if (result.status === 'purchased') {
-        await applyAnswer(result.entitlement);
+        await storeEntitlement(result.entitlement);
       }
       return result.status;
     },
     async restorePurchases() {
       const entitlement = await billing.restore();
-      await applyAnswer(entitlement);
+      await storeEntitlement(entitlement);
       return entitlement;
     },
   };

@@ -7,7 +7,7 @@ const PAGE_SIZE = 120;
 
 type LibraryStatus = 'loading' | 'undetermined' | 'denied' | 'failed' | 'empty' | 'ready';
 
-export interface LibraryState {
+interface LibraryState {
   status: LibraryStatus;
   isLimited: boolean;
   /** Null is the whole library. */

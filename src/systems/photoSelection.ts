@@ -1,9 +1,8 @@
 import { type ObservablePrimitive, observablePrimitive } from '@legendapp/state';
 import { MAX_PHOTO_COUNT } from '@/document/limits';
 import type { FeedbackStore } from '@/systems/feedback';
+import { showPhotoLimitToast } from '@/systems/showPhotoLimitToast';
 import { playSelectionHaptic } from '@/utils/haptics';
-
-const LIMIT_MESSAGE = `That’s ${MAX_PHOTO_COUNT} photos, the most a project holds. Remove one to choose another.`;
 
 export interface PhotoSelection {
   /** In pick order. */
@@ -19,7 +18,7 @@ export function createPhotoSelection(feedback: FeedbackStore): PhotoSelection {
   function selectPhotos(addedAssetRefs: string[]): void {
     const assetRefs = [...new Set([...assetRefs$.peek(), ...addedAssetRefs])];
     if (assetRefs.length > MAX_PHOTO_COUNT) {
-      feedback.showToast({ message: LIMIT_MESSAGE });
+      showPhotoLimitToast(feedback);
     }
     assetRefs$.set(assetRefs.slice(0, MAX_PHOTO_COUNT));
   }

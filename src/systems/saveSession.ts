@@ -28,7 +28,7 @@ export function isSlideLocked(slideIndex: number, isPro: boolean): boolean {
   return slideIndex > 0 && !isPro;
 }
 
-/** Creates the state of one visit to the Save sheet. */
+/** Creates the state of the Save sheet, from opening to closing. */
 export function createSaveSession(
   systems: Pick<Systems, 'entitlement' | 'fonts' | 'services'>,
   editor: Pick<Editor, 'project$' | 'flushAutosave'>

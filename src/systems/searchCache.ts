@@ -8,7 +8,7 @@ const KEY_PREFIX = 'search:';
 const MAX_AGE_MS = 24 * 60 * 60 * 1000;
 const MAX_ENTRY_COUNT = 40;
 /** Pruning reads every entry, so it frees room for several. */
-const PRUNED_ENTRY_COUNT = 30;
+const RETAINED_ENTRY_COUNT = 30;
 
 const entrySchema = z.object({ results: z.array(searchResultSchema), fetchedAt: z.iso.datetime() });
 
@@ -46,7 +46,7 @@ export function createSearchCache(keyValueStorage: KeyValueStorage): SearchCache
       keys.map(async (key) => ({ key, fetchedAt: (await readEntry(key))?.fetchedAt ?? '' }))
     );
     entries.sort((first, second) => second.fetchedAt.localeCompare(first.fetchedAt));
-    for (const { key } of entries.slice(PRUNED_ENTRY_COUNT)) {
+    for (const { key } of entries.slice(RETAINED_ENTRY_COUNT)) {
       await keyValueStorage.removeItem(key);
     }
   }

@@ -10,7 +10,7 @@ export const MAX_QUERY_LENGTH = 60;
 /** The query while the text is too short to search for. */
 export const DEFAULT_QUERY = 'featured';
 
-export type SearchFailure = 'offline' | 'timeout' | 'unavailable';
+type SearchFailure = 'offline' | 'timeout' | 'unavailable';
 
 export interface SearchState {
   query: string;

@@ -3,6 +3,6 @@ import type { FeedbackStore } from '@/systems/feedback';
 
 export function showPhotoLimitToast(feedback: FeedbackStore): void {
   feedback.showToast({
-    message: `A project holds up to ${MAX_PHOTO_COUNT} photos. Remove one to add another.`,
+    message: `That’s ${MAX_PHOTO_COUNT} photos, the most a project holds. Remove one to choose another.`,
   });
 }

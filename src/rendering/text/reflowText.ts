@@ -17,7 +17,7 @@ const AUTO_WRAP_WIDTH = 0.92;
 const TOLERANCE = 0.002;
 const SHRINK_FACTOR = 0.94;
 
-/** The share of a width change by which the center moves, so that the aligned edge stays. */
+/** The fraction of a width change by which the center moves, so that the aligned edge stays. */
 const CENTER_SHIFTS = { left: 0.5, center: 0, right: -0.5 };
 
 interface ReflowContext {
@@ -47,7 +47,11 @@ function exceedsSlide({ sizePt, width, height }: TextFrame, canvas: CanvasSettin
   );
 }
 
-function resizeFrame(previous: TextFrame, edited: TextFrame, context: ReflowContext): TextFrame {
+function resizeTextFrame(
+  previous: TextFrame,
+  edited: TextFrame,
+  context: ReflowContext
+): TextFrame {
   const { canvas, fonts } = context;
   const hasAutoWidth =
     isBlankText(previous.text) || isNear(previous.width, getAutoWidth(previous, context));
@@ -113,6 +117,6 @@ export function reflowText(
   if (text === previous.text && face === previous.face && sizePt === previous.sizePt) {
     return edited;
   }
-  const resized = resizeFrame(previous, edited, context);
+  const resized = resizeTextFrame(previous, edited, context);
   return containFrame(previous, anchorFrame(previous, resized, context.canvas), context.canvas);
 }

@@ -46,7 +46,7 @@ it('explains why a 12-photo project cannot duplicate a photo', async () => {
   await pressButton('Duplicate');
 
   expect(
-    screen.getByText('A project holds up to 12 photos. Remove one to add another.')
+    screen.getByText('That’s 12 photos, the most a project holds. Remove one to choose another.')
   ).toBeOnTheScreen();
 });
 

@@ -14,8 +14,8 @@ const SAMPLES_PER_ROW = DRAWING_AREA.width / SAMPLE_SIZE;
 const MIN_VISIBLE_ALPHA = 3;
 const MAX_DARK_LUMA = 68;
 const MIN_LIGHT_LUMA = 222;
-/** The share of a sticker's ink that gives it a tone. */
-const MIN_TONE_SHARE = 0.75;
+/** The fraction of a sticker's ink that gives it a tone. */
+const MIN_TONE_FRACTION = 0.75;
 
 const boundsSchema = z.tuple([z.int(), z.int(), z.int().positive(), z.int().positive()]);
 const metricsSchema = boundsSchema.rest(z.enum(['dark', 'light']));
@@ -56,6 +56,6 @@ export async function measureSticker(artwork: StickerArtwork): Promise<StickerMe
     DRAWING_AREA.y + top * SAMPLE_SIZE,
     (Math.max(...columns) - left + 1) * SAMPLE_SIZE,
     (Math.max(...rows) - top + 1) * SAMPLE_SIZE,
-    ...(['dark', 'light'] as const).filter((tone) => ink[tone] / ink.total >= MIN_TONE_SHARE),
+    ...(['dark', 'light'] as const).filter((tone) => ink[tone] / ink.total >= MIN_TONE_FRACTION),
   ];
 }

@@ -21,8 +21,8 @@ type PanelVariant = 'controls' | 'list' | 'modal';
 const MAX_PANEL_HEIGHTS = { sheet: 500, floating: 380 };
 /** The title row and one text field. */
 const MIN_PANEL_HEIGHT = 108;
-/** The least height that a panel leaves to the canvas, as a share of the height they divide. */
-const CANVAS_SHARES = {
+/** The least height that a panel leaves to the canvas, as a fraction of the height they divide. */
+const CANVAS_FRACTIONS = {
   controls: { idle: 0.36, typing: 0.5 },
   list: { idle: 0.36, typing: 0 },
   modal: { idle: 0, typing: 0 },
@@ -37,8 +37,11 @@ function useMaxPanelHeight(variant: PanelVariant, keyboardHeight: number): numbe
   if (panel.placement === 'side') {
     return isTyping || variant === 'modal' ? freeHeight - 8 : freeHeight - HEADER_HEIGHT;
   }
-  const canvasShare = CANVAS_SHARES[variant][isTyping ? 'typing' : 'idle'];
-  const panelHeight = Math.max((freeHeight - HEADER_HEIGHT) * (1 - canvasShare), MIN_PANEL_HEIGHT);
+  const canvasFraction = CANVAS_FRACTIONS[variant][isTyping ? 'typing' : 'idle'];
+  const panelHeight = Math.max(
+    (freeHeight - HEADER_HEIGHT) * (1 - canvasFraction),
+    MIN_PANEL_HEIGHT
+  );
   return Math.round(
     variant === 'modal' ? panelHeight : Math.min(panelHeight, MAX_PANEL_HEIGHTS[panel.placement])
   );

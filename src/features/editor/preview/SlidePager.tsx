@@ -10,8 +10,8 @@ import { SPRING_CONFIG } from '@/theme/motion';
 
 /** A release lands on the slide that its velocity would reach in this time. */
 const FLING_DURATION_S = 0.2;
-/** A tap on this share of the width, from the left, goes back. */
-const BACK_TAP_SHARE = 0.3;
+/** A tap on this fraction of the width, from the left, goes back. */
+const BACK_TAP_FRACTION = 0.3;
 
 interface SlidePagerProps {
   document: SceneDocument;
@@ -55,7 +55,7 @@ export function SlidePager({
     });
   const tap = Gesture.Tap().onStart(({ x }) => {
     'worklet';
-    stepSlide(x < width * BACK_TAP_SHARE ? -1 : 1, !isStory);
+    stepSlide(x < width * BACK_TAP_FRACTION ? -1 : 1, !isStory);
   });
 
   return (

@@ -9,7 +9,7 @@ it('drops the slides that a close-up would leave empty', () => {
   const square = createPhotoSource({ sourceWidth: 1080, sourceHeight: 1080 });
   const project = buildFromSources([addFaces(square, [{ x: 0.1, y: 0.3, w: 0.5, h: 0.55 }])]);
 
-  expect(applyChoice(project, CHOICE).slideCount).toBe(2);
+  expect(applyChoice(project, CHOICE).slideCount).toBe(1);
 });
 
 it('keeps the slide count when a photo reaches every slide', () => {

@@ -21,7 +21,7 @@ import {
 const DRAG_THRESHOLD = 6;
 const SNAP_DISTANCE = 8;
 const AUTO_SCROLL_ZONE_WIDTH = 28;
-/** Two fingers that pan also change the scale by up to this share. */
+/** Two fingers that pan also change the scale by up to this fraction. */
 const PAN_SCALE_TOLERANCE = 0.15;
 
 export interface GestureContext {

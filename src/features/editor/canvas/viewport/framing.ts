@@ -14,20 +14,20 @@ import {
 
 /** The board shows one more whole slide for each of these widths, in points. */
 const MIN_SLIDE_WIDTH = 280;
-/** The share of the next slide that shows inside the margins. */
-const NEXT_SLIDE_SHARE = 0.11;
+/** The fraction of the next slide that shows inside the margins. */
+const NEXT_SLIDE_FRACTION = 0.11;
 /** Below the first scale, the view zooms in on edited text, up to the second. */
 const MIN_TEXT_SCALE = 140;
 const LEGIBLE_TEXT_SCALE = 220;
-/** The share of the content area that a focused frame takes at most. */
-const FOCUS_SHARE = 0.84;
+/** The fraction of the content area that a focused frame takes at most. */
+const FOCUS_FRACTION = 0.84;
 /** Of a wider frame, crop mode shows the part around the visible slide. */
 const MAX_CROP_SLIDE_COUNT = 6;
 
 function getSlideScale(layout: BoardLayout): number {
   const { width: slideCount, height } = layout.canvasSize;
   const wholeSlideCount = Math.max(1, Math.floor(getContentArea(layout).width / MIN_SLIDE_WIDTH));
-  const width = Math.min(slideCount, wholeSlideCount + NEXT_SLIDE_SHARE);
+  const width = Math.min(slideCount, wholeSlideCount + NEXT_SLIDE_FRACTION);
   return getContainScale({ width, height }, layout);
 }
 
@@ -56,7 +56,11 @@ export function fitCrop(slideIndex: number, bounds: Rect, layout: BoardLayout): 
   const width = Math.min(bounds.width, MAX_CROP_SLIDE_COUNT);
   const x = clampValue(slideIndex + 0.5 - width / 2, bounds.x, bounds.x + bounds.width - width);
   const rect = { ...bounds, x, width };
-  return centerRect(rect, Math.min(getContainScale(rect, layout) * FOCUS_SHARE, MAX_SCALE), layout);
+  return centerRect(
+    rect,
+    Math.min(getContainScale(rect, layout) * FOCUS_FRACTION, MAX_SCALE),
+    layout
+  );
 }
 
 /** Returns the shortest shift that puts a span inside its area, or over it if it is longer. */
@@ -77,7 +81,7 @@ export function revealRect(viewport: Viewport, bounds: Rect, layout: BoardLayout
 /** Shows the whole slide if its text stays legible, and otherwise centers the text. */
 export function fitText(slideIndex: number, bounds: Rect, layout: BoardLayout): Viewport {
   const slideViewport = fitSlide(slideIndex, layout);
-  const scale = Math.min(getContainScale(bounds, layout) * FOCUS_SHARE, LEGIBLE_TEXT_SCALE);
+  const scale = Math.min(getContainScale(bounds, layout) * FOCUS_FRACTION, LEGIBLE_TEXT_SCALE);
   return slideViewport.scale < Math.min(scale, MIN_TEXT_SCALE)
     ? clampViewport(centerRect(bounds, scale, layout), layout)
     : revealRect(slideViewport, bounds, layout);

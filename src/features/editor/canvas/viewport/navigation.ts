@@ -16,7 +16,7 @@ import {
 export const BOARD_MARGINS = { top: 30, side: 16, bottom: 14 };
 /** Two points for each export pixel. */
 export const MAX_SCALE = 2160;
-/** The share of a drag beyond either end of the canvas that the view follows. */
+/** The fraction of a drag beyond either end of the canvas that the view follows. */
 const OVERSCROLL_FACTOR = 0.3;
 
 /** Returns the free area without its margins. */

@@ -7,7 +7,7 @@ const MIN_WIDTH = 44;
 const MAX_WHOLE_COLUMN_COUNT = 4;
 /** A partly visible slide shows that the row scrolls. */
 const SCROLLING_COLUMN_COUNT = 4.5;
-const MAX_WINDOW_HEIGHT_SHARE = 0.2;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.2;
 
 /** Returns the thumbnail width at which `slideCount` slides fill a row of the Save sheet. */
 export function useSlideWidth(format: FormatId, slideCount: number): number {
@@ -15,6 +15,6 @@ export function useSlideWidth(format: FormatId, slideCount: number): number {
   const { height } = useWindowLayout();
   const columnCount = slideCount > MAX_WHOLE_COLUMN_COUNT ? SCROLLING_COLUMN_COUNT : slideCount;
   const columnWidth = (rowWidth + GAP) / columnCount - GAP;
-  const maxWidth = (height * MAX_WINDOW_HEIGHT_SHARE) / getSlideHeight(format);
+  const maxWidth = (height * MAX_WINDOW_HEIGHT_FRACTION) / getSlideHeight(format);
   return Math.floor(Math.min(columnWidth, Math.max(maxWidth, MIN_WIDTH)));
 }

@@ -8,7 +8,7 @@ import { createId } from '@/utils/createId';
 export function StickerPanel(): ReactNode {
   const editor = useEditor();
 
-  function placeSticker(image: DownloadedImage): void {
+  function insertSticker(image: DownloadedImage): void {
     const frameId = createId();
     const slideIndex = editor.visibleSlideIndex$.peek();
     editor.applyEdit((project) => addSticker(project, frameId, image, slideIndex));
@@ -18,7 +18,7 @@ export function StickerPanel(): ReactNode {
 
   return (
     <Panel title="Sticker" variant="list">
-      <ImageSearch kind="sticker" onDownloaded={placeSticker} />
+      <ImageSearch kind="sticker" onDownloaded={insertSticker} />
     </Panel>
   );
 }
