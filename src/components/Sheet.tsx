@@ -68,6 +68,8 @@ export function Sheet({
         marginHorizontal: isDetached ? 1 : 0,
       }}
       onAnimate={() => setHasStarted(true)}
+      // With Reduce Motion, the sheet opens without calling onAnimate.
+      onChange={() => setHasStarted(true)}
       onClose={onClosed}
     >
       <BottomSheetView onLayout={onContentLayout}>{children}</BottomSheetView>
