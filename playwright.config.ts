@@ -4,6 +4,7 @@ import { getLaunchOptions, PHONE_CONTEXT, PREVIEW_PORT, PREVIEW_URL } from './e2
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { Bitmap, SceneBitmaps } from '@/rendering/sceneTypes';
 import type { BitmapRequest } from '@/rendering/screenBitmaps';
 import type { ServiceErrorCode } from '@/services/ServiceError';
+import { hasSameItems } from '@/utils/hasSameItems';
 
 export interface BitmapSnapshot extends SceneBitmaps {
   isLoading: boolean;
@@ -20,10 +21,6 @@ export const EMPTY_SNAPSHOT: BitmapSnapshot = {
   isLoading: true,
 };
 
-function hasSameBitmaps(first: readonly Bitmap[], second: readonly Bitmap[]): boolean {
-  return first.length === second.length && first.every((bitmap, index) => bitmap === second[index]);
-}
-
 /** Keeps the identity of whatever is unchanged, so that only the changed layers render again. */
 export function updateSnapshot(previous: BitmapSnapshot, results: RequestResult[]): BitmapSnapshot {
   const bitmaps = new Map<string, readonly Bitmap[]>();
@@ -37,7 +34,7 @@ export function updateSnapshot(previous: BitmapSnapshot, results: RequestResult[
     if (bitmap && (!isDetail || bitmaps.has(layerId))) {
       const layerBitmaps = [...(bitmaps.get(layerId) ?? []), bitmap];
       const oldBitmaps = previous.bitmaps.get(layerId) ?? [];
-      bitmaps.set(layerId, hasSameBitmaps(oldBitmaps, layerBitmaps) ? oldBitmaps : layerBitmaps);
+      bitmaps.set(layerId, hasSameItems(oldBitmaps, layerBitmaps) ? oldBitmaps : layerBitmaps);
     }
   }
   const isLoading = results.some((result) => result.isLoading);

@@ -1,5 +1,5 @@
 import { Picture } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 import type { Frame, PhotoFrame, StickerFrame } from '@/document/schema';
 import { drawImageFrame } from '@/rendering/drawImageFrame';
@@ -14,7 +14,7 @@ interface LiveImageNodeProps {
 }
 
 /** Records the frame again, on the UI thread, whenever one of its shared values changes. */
-export function LiveImageNode({
+export const LiveImageNode = memo(function LiveImageNode({
   frame,
   bitmaps,
   liveFrame,
@@ -30,4 +30,4 @@ export function LiveImageNode({
     return recordPicture((canvas) => drawImageFrame(canvas, adjusted, bitmaps));
   });
   return <Picture picture={picture} />;
-}
+});

@@ -2,6 +2,7 @@ import { createPhotoFrame, createProject, createStickerFrame } from '@test/build
 import { selectFrame, waitForStoredProject } from '@test/editorActions';
 import { renderEditor } from '@test/renderApp';
 import { pressButton, pressByRole } from '@test/screenActions';
+import { silenceWarnings } from '@test/silenceWarnings';
 import { screen } from '@testing-library/react-native';
 import { createRange } from '@/utils/createRange';
 
@@ -12,6 +13,9 @@ const PROJECT = createProject({
     createStickerFrame({ id: 'front' }),
   ],
 });
+
+// A project with an unreadable image gets no thumbnail, which logs a warning.
+beforeEach(silenceWarnings);
 
 it.each([
   ['Mirror', [{}, { id: 'middle', mirrored: true }, {}]],

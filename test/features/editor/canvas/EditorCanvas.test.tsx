@@ -4,6 +4,7 @@ import type { FakeServices } from '@test/fakes/FakeServices';
 import { renderEditor } from '@test/renderApp';
 import { pressButton } from '@test/screenActions';
 import { createSampleServices, readStoredProject } from '@test/seededServices';
+import { silenceWarnings } from '@test/silenceWarnings';
 import { screen, waitFor } from '@testing-library/react-native';
 import { ServiceError } from '@/services/ServiceError';
 
@@ -16,6 +17,9 @@ async function waitForStoredPhoto(services: FakeServices, expected: object): Pro
     expect((await readStoredProject(services, PROJECT.id)).frames[0]).toMatchObject(expected);
   });
 }
+
+// A project with an unreadable image gets no thumbnail, which logs a warning.
+beforeEach(silenceWarnings);
 
 describe('a screen reader', () => {
   it('selects a frame that is out of view', async () => {

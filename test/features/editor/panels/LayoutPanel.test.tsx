@@ -85,8 +85,8 @@ it.each([
 it('disables Spacing and Margin once the photos are arranged by hand', async () => {
   await openLayoutPanel({ ...buildLandscapes(4), templateId: null });
 
-  expect(screen.getByLabelText('Spacing')).toBeDisabled();
-  expect(screen.getByLabelText('Margin')).toBeDisabled();
+  expect(screen.getByTestId('slider-Spacing')).toBeDisabled();
+  expect(screen.getByTestId('slider-Margin')).toBeDisabled();
 });
 
 it('leads to Add photo when the project has no photo', async () => {
