@@ -6,6 +6,7 @@ const MAX_RESULT_COUNT = 72;
 /** Bounds the cost of one query. */
 const MAX_WORD_COUNT = 6;
 const MIN_TYPO_WORD_LENGTH = 3;
+const MAX_PLURAL_ENDING_LENGTH = 3;
 const FIELD_BOOSTS = { themes: 7, title: 2.5, keywords: 1 };
 /** Score factor for each earlier result of the same collection, so that styles mix. */
 const COLLECTION_DECAY = 0.94;
@@ -44,7 +45,7 @@ function rankImages(
 }
 
 export function createSearchIndex(entries: CatalogEntry[]): SearchIndex {
-  const prefixes = new Set<string>();
+  const prefixes = new Set(['']);
 
   function collectTerms(text: string): string[] {
     const terms = new Set(splitWords(text).map(getSingular));
@@ -77,6 +78,8 @@ export function createSearchIndex(entries: CatalogEntry[]): SearchIndex {
     }
     // An unfinished plural ("cherrie") and swapped letters are both 2 edits from their term.
     const corrections = [`${word}s`, ...getTranspositions(word)]
+      // getSingular is slow, and changes only the ending of a regular plural.
+      .filter((correction) => prefixes.has(correction.slice(0, -MAX_PLURAL_ENDING_LENGTH)))
       .map(getSingular)
       .filter((correction) => prefixes.has(correction));
     return { combineWith: 'OR', queries: [{ queries: [singular], fuzzy: 1 }, ...corrections] };

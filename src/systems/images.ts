@@ -1,6 +1,9 @@
 import { type ObservablePrimitive, observablePrimitive } from '@legendapp/state';
 import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
+import { getImageLayers } from '@/rendering/imageLayers';
+import type { SceneDocument } from '@/rendering/sceneTypes';
+import { cullDocument, getSingleSlideRange } from '@/rendering/slideRange';
 import type { PhotoInfo } from '@/services/PhotoDecoder';
 import { getErrorCode } from '@/services/ServiceError';
 import { type BitmapCache, createBitmapCache } from '@/systems/bitmapCache';
@@ -11,6 +14,8 @@ export interface ImageStore extends Pick<BitmapCache, 'subscribeToBitmaps'> {
   thumbnails: ThumbnailStore;
   /** Incremented once the caches reflect a change of the library or of access to it. */
   libraryRevision$: ObservablePrimitive<number>;
+  /** Reads the headers of slide 1, so that its decodes can start as soon as the editor mounts. */
+  preloadHeaders(document: SceneDocument): void;
 }
 
 /** Holds the bitmaps and thumbnails that the screen shows. Export decodes its own. */
@@ -20,14 +25,17 @@ export function createImageStore(services: ImageServices): ImageStore {
   const assetInfos = new Map<string, Promise<PhotoInfo>>();
   const limitValidation = pLimit(1);
 
-  const bitmapCache = createBitmapCache(async (region) => {
-    const { assetRef } = region;
+  function loadAssetInfo(assetRef: string): Promise<PhotoInfo> {
     const info = assetInfos.get(assetRef) ?? readAssetInfo(services, assetRef);
     // Stored before it resolves, so that a library change during the read is validated too.
     assetInfos.set(assetRef, info);
     info.catch(() => assetInfos.delete(assetRef));
-    return decodeImage(services, region, await info);
-  });
+    return info;
+  }
+
+  const bitmapCache = createBitmapCache(async (region) =>
+    decodeImage(services, region, await loadAssetInfo(region.assetRef))
+  );
   const thumbnails = createThumbnailStore(bitmapCache);
 
   /** Most changes, such as a saved slide, affect no cached photo, so only headers are read. */
@@ -59,5 +67,14 @@ export function createImageStore(services: ImageServices): ImageStore {
     }
   });
 
-  return { subscribeToBitmaps: bitmapCache.subscribeToBitmaps, thumbnails, libraryRevision$ };
+  return {
+    subscribeToBitmaps: bitmapCache.subscribeToBitmaps,
+    thumbnails,
+    libraryRevision$,
+    preloadHeaders(document) {
+      for (const { assetRef } of getImageLayers(cullDocument(document, getSingleSlideRange(0)))) {
+        void loadAssetInfo(assetRef);
+      }
+    },
+  };
 }

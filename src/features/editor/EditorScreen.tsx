@@ -27,10 +27,14 @@ function OpenEditor({ project }: { project: Project }): ReactNode {
 }
 
 export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactNode {
-  const { projects } = useSystems();
+  const { images, projects } = useSystems();
   const { projectId } = route.params;
   const [project, retryLoad] = useAsyncValue(
-    useCallback(() => projects.loadProject(projectId), [projects, projectId])
+    useCallback(async () => {
+      const loadedProject = await projects.loadProject(projectId);
+      images.preloadHeaders(loadedProject);
+      return loadedProject;
+    }, [images, projects, projectId])
   );
 
   if (project.status === 'loaded') {

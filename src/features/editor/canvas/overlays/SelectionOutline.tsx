@@ -34,11 +34,6 @@ export function SelectionOutline({
   const boardFrame = useDerivedValue(() => convertToBoardRect(viewport.get(), liveFrame.get()));
   const border = useDerivedValue(() => getGridSegments(boardFrame.get(), [-1, 1]));
   const thirds = useDerivedValue(() => getGridSegments(boardFrame.get(), THIRDS_OFFSETS));
-  // Handles would hide the edges that a move or a rotation aligns.
-  const handleOpacity = useDerivedValue((): number => {
-    const kind = feedback.get()?.kind;
-    return kind === undefined || kind === 'resize' ? 1 : 0;
-  });
 
   return (
     <>
@@ -55,9 +50,7 @@ export function SelectionOutline({
         color={mode === 'crop' ? colors.content : colors.accent}
       />
       {mode === 'arrange' && (
-        <Group opacity={handleOpacity}>
-          <SelectionHandles boardFrame={boardFrame} freeSize={freeSize} />
-        </Group>
+        <SelectionHandles boardFrame={boardFrame} feedback={feedback} freeSize={freeSize} />
       )}
     </>
   );
