@@ -1,12 +1,9 @@
 import { assertUriAccess } from '@test/fakes/FakePhotoLibrary';
 import { premultiplyAlpha } from '@test/fakes/premultiplyAlpha';
 import type { Size } from '@/document/geometry';
-import type { PhotoDecoder, PhotoInfo } from '@/services/PhotoDecoder';
+import { MAX_CONCURRENT_DECODES, type PhotoDecoder, type PhotoInfo } from '@/services/PhotoDecoder';
 import { ServiceError } from '@/services/ServiceError';
 import type { BrowserBlobStore } from './browserBlobStore';
-
-/** The phone decoders also run two decodes at a time. */
-const WORKER_COUNT = 2;
 
 type WorkerReply = { buffer: ArrayBuffer; isOpaque: boolean } | { errorMessage: string };
 
@@ -26,7 +23,10 @@ function readUprightSize(uri: string): Promise<Size> {
 
 export function createBrowserPhotoDecoder({ getBlob }: BrowserBlobStore): PhotoDecoder {
   const uprightSizes = new WeakMap<Blob, Size>();
-  const workers = Array.from({ length: WORKER_COUNT }, () => new Worker('/photoDecoderWorker.js'));
+  const workers = Array.from(
+    { length: MAX_CONCURRENT_DECODES },
+    () => new Worker('/photoDecoderWorker.js')
+  );
   let requestCount = 0;
 
   async function getInfo(uri: string): Promise<PhotoInfo> {
@@ -44,7 +44,7 @@ export function createBrowserPhotoDecoder({ getBlob }: BrowserBlobStore): PhotoD
       const request = { blob: getBlob(uri), sourceSize, region, outputSize };
       const { port1, port2 } = new MessageChannel();
       requestCount += 1;
-      workers[requestCount % WORKER_COUNT].postMessage(request, [port2]);
+      workers[requestCount % MAX_CONCURRENT_DECODES].postMessage(request, [port2]);
       const { data: reply } = await new Promise<MessageEvent<WorkerReply>>((resolve) => {
         port1.onmessage = resolve;
       });

@@ -2,10 +2,13 @@ import pLimit from 'p-limit';
 import type { Rect, Size } from '@/document/geometry';
 import { computeDecodePlan, isLargeDecode } from '@/native-modules/computeDecodePlan';
 import { callNative, type ErrorPatterns } from '@/native-modules/nativeError';
-import type { DecodedPixels, PhotoDecoder } from '@/services/PhotoDecoder';
+import {
+  type DecodedPixels,
+  MAX_CONCURRENT_DECODES,
+  type PhotoDecoder,
+} from '@/services/PhotoDecoder';
 import type { PhotoDecoderModule } from '../../modules/photo-decoder';
 
-const MAX_CONCURRENT_DECODES = 2;
 /** To read a header, iOS loads the whole original and blocks a thread until it arrives. */
 const MAX_CONCURRENT_HEADER_READS = 4;
 

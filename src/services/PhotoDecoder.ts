@@ -1,5 +1,8 @@
 import type { Rect, Size } from '@/document/geometry';
 
+/** A decoder runs this many decodes at a time and queues the rest. Export is bound by them. */
+export const MAX_CONCURRENT_DECODES = 4;
+
 /** The upright size in pixels, after EXIF orientation. */
 export interface PhotoInfo extends Size {
   byteCount: number;
