@@ -33,9 +33,7 @@ async function readFaceFrame(page: Page): Promise<PhotoFrame> {
 
 for (const format of ['carousel', 'story'] as const) {
   for (const { title, fileNames } of SELECTIONS) {
-    test(`acceptance 10: a face at the left edge is whole ${title} (${format})`, async ({
-      page,
-    }) => {
+    test(`a face at the left edge is whole ${title} (${format})`, async ({ page }) => {
       await buildFromSamples(page, fileNames, format);
 
       const frame = await readFaceFrame(page);

@@ -22,9 +22,7 @@ async function openProjectsFromEditor(page: Page): Promise<void> {
   await page.getByRole('menuitem', { name: 'Projects' }).click();
 }
 
-test('acceptance 11: a free user’s second project replaces the first after a confirmation', async ({
-  page,
-}) => {
+test('a free user’s second project replaces the first after a confirmation', async ({ page }) => {
   await seedProjects(page, [createSampleProject()]);
   await launchApp(page);
   await selectLibraryPhotos(page, [1]);
@@ -39,9 +37,7 @@ test('acceptance 11: a free user’s second project replaces the first after a c
   expect(await readStoredProjects(page)).toHaveLength(1);
 });
 
-test('acceptance 12: two shared photos appear on the Shelf and go into a project', async ({
-  page,
-}) => {
+test('two shared photos appear on the Shelf and go into a project', async ({ page }) => {
   await openFromSettings(page, 'Shelf');
 
   await shareSamplePhotos(page, ['food-coffee.jpg', 'travel-lake.jpg']);

@@ -53,9 +53,7 @@ function measureLines(pixels: Pixels): number[] {
   return getLineBounds(pixels).map(({ left, right }) => (right - left) / pixels.width);
 }
 
-test('acceptance 8: rotated, outlined text is restored identically after a restart', async ({
-  page,
-}) => {
+test('rotated, outlined text is restored identically after a restart', async ({ page }) => {
   await openProject(page, createProject({ frames: [createPhotoFrame()] }));
   await addText(page, 'Summer');
   await rotateFrame(page, (await readStoredProject(page)).frames[1].id, 30);

@@ -2,7 +2,7 @@ import { LegendList, type LegendListRenderItemProps } from '@legendapp/list/reac
 import { useValue } from '@legendapp/state/react';
 import Images from 'lucide-react-native/icons/images';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { LibraryPlaceholder } from '@/features/picker/library/LibraryPlaceholder';
@@ -35,7 +35,8 @@ export function PhotoGrid({
   isCompact = false,
   renderCell,
 }: PhotoGridProps): ReactNode {
-  const { status, assetRefs, isLimited, hasPageError } = useValue(browser.state$);
+  // Deferred, so that the screen or panel around the grid draws before its cells mount.
+  const { status, assetRefs, isLimited, hasPageError } = useDeferredValue(useValue(browser.state$));
   const { height, widthClass, isShort } = useWindowLayout();
   const accessActions = useAccessActions();
   const rowWidth = width - 2 * LIST_PADDING;

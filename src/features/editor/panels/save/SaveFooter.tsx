@@ -35,14 +35,17 @@ export function SaveFooter({ state, canSave, onSave }: SaveFooterProps): ReactNo
           action={getErrorCode(error) === 'access-denied' ? settingsAction : undefined}
         />
       )}
-      {isSaving && (
-        <ProgressBar label="Saving slides" progress={(currentNumber - 0.5) / totalCount} />
-      )}
+      {/* The bar's row is always present, so that the sheet does not resize during a save. */}
+      <View className="-my-1 h-1">
+        {isSaving && (
+          <ProgressBar label="Saving slides" progress={(currentNumber - 0.5) / totalCount} />
+        )}
+      </View>
       <Button
         label={isSaving ? `Saving ${currentNumber} of ${totalCount}…` : idleLabel}
-        isBusy={isSaving}
+        aria-busy={isSaving}
         disabled={!canSave && !isSaving}
-        onPress={onSave}
+        onPress={isSaving ? undefined : onSave}
       />
     </View>
   );
