@@ -89,7 +89,7 @@ export function Panel({
       }}
       onAccessibilityEscape={closePanel}
     >
-      <View className="flex-row items-center justify-between pr-2 pl-4">
+      <View className="min-h-11 flex-row items-center justify-between pr-2 pl-4">
         <Text role="heading" variant="heading" className="shrink">
           {title}
         </Text>
