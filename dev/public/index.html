@@ -44,7 +44,7 @@
         flex-direction: column;
         gap: 14px;
         width: 240px;
-        padding: 0 20px 20px;
+        padding: 20px;
         overflow-y: auto;
         border-left: 1px solid #333;
         background: #1e1e20;
@@ -60,6 +60,7 @@
       }
       aside :is(select, button) {
         padding: 6px;
+        background: #444448;
       }
     </style>
   </head>

@@ -35,29 +35,30 @@ export function ScreenGrid<T extends { id: string }>({
   const columnCount = Math.max(Math.round(rowWidth / (preferredCellWidth + gap)), MIN_COLUMN_COUNT);
   const columnWidth = rowWidth / columnCount;
   return (
-    <LegendList
-      key={columnCount}
-      testID="screen-grid"
-      data={items}
-      extraData={renderCell}
-      keyExtractor={(item) => item.id}
-      numColumns={columnCount}
-      recycleItems
-      estimatedItemSize={columnWidth * estimatedHeightRatio}
-      estimatedListSize={{ width: listWidth, height }}
-      maintainVisibleContentPosition={false}
-      style={{ flex: 1 }}
-      contentContainerStyle={{
-        paddingLeft: GUTTER - gap / 2,
-        paddingRight: GUTTER - gap / 2,
-        paddingBottom: insets.bottom + GUTTER,
-      }}
-      ListHeaderComponent={<View style={{ paddingHorizontal: gap / 2 }}>{header}</View>}
-      renderItem={({ item, index }) => (
-        <View style={{ paddingHorizontal: gap / 2, paddingBottom: gap }}>
-          {renderCell(item, index, columnWidth - gap)}
-        </View>
-      )}
-    />
+    <View testID="screen-grid" className="flex-1">
+      <LegendList
+        key={columnCount}
+        data={items}
+        extraData={renderCell}
+        keyExtractor={(item) => item.id}
+        numColumns={columnCount}
+        recycleItems
+        estimatedItemSize={columnWidth * estimatedHeightRatio}
+        estimatedListSize={{ width: listWidth, height }}
+        maintainVisibleContentPosition={false}
+        style={{ flex: 1 }}
+        contentContainerStyle={{
+          paddingLeft: GUTTER - gap / 2,
+          paddingRight: GUTTER - gap / 2,
+          paddingBottom: insets.bottom + GUTTER,
+        }}
+        ListHeaderComponent={<View style={{ paddingHorizontal: gap / 2 }}>{header}</View>}
+        renderItem={({ item, index }) => (
+          <View style={{ paddingHorizontal: gap / 2, paddingBottom: gap }}>
+            {renderCell(item, index, columnWidth - gap)}
+          </View>
+        )}
+      />
+    </View>
   );
 }

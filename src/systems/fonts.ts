@@ -1,4 +1,4 @@
-import { type ObservablePrimitive, observablePrimitive, opaqueObject } from '@legendapp/state';
+import { ObservableHint, type ObservablePrimitive, observablePrimitive } from '@legendapp/state';
 import { type SkData, Skia, type SkTypeface } from '@shopify/react-native-skia';
 import { Asset } from 'expo-asset';
 import type { Frame, TextFace } from '@/document/schema';
@@ -77,7 +77,7 @@ export function createFontStore({
     }
     const fonts = { provider, families, fallbackFamilies: fontFiles.map(({ family }) => family) };
     // Legend State would otherwise traverse the provider to find changes.
-    sceneFonts$.set(opaqueObject(fonts));
+    sceneFonts$.set(ObservableHint.opaque(fonts));
     return fonts;
   }
 

@@ -1,6 +1,6 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { ScrollRow } from '@/components/ScrollRow';
 import type { Size } from '@/document/geometry';
 import type { DownloadedImage } from '@/document/searchEdits';
@@ -17,6 +17,11 @@ import { DEFAULT_QUERY, type SearchState } from '@/systems/searchSession';
 
 /** With the cells' own padding, it equals the panel's 16 pt gutter. */
 const LIST_PADDING = 16 - CELL_PADDING;
+
+// Legend List accepts these props only where it renders a native scroll view.
+const KEYBOARD_PROPS = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
+});
 
 interface SearchResultsProps {
   kind: SearchKind;
@@ -104,29 +109,29 @@ export function SearchResults({
   );
 
   return (
-    <LegendList
-      key={columnCount}
-      ref={listRef}
-      testID="search-results"
-      recycleItems
-      data={gridResults}
-      extraData={`${pendingId} ${width}`}
-      numColumns={columnCount}
-      keyExtractor={({ id }) => id}
-      estimatedItemSize={cellSize.height}
-      getFixedItemSize={() => cellSize.height}
-      renderItem={({ item }) => (
-        <TileCell size={cellSize}>{renderTile(item, isRecentGrid)}</TileCell>
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        hasSkeleton ? <SkeletonGrid columnCount={columnCount} cellSize={cellSize} /> : null
-      }
-      maintainVisibleContentPosition={false}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingLeft: LIST_PADDING, paddingRight: LIST_PADDING }}
-    />
+    <View testID="search-results" className="flex-1">
+      <LegendList
+        key={columnCount}
+        ref={listRef}
+        recycleItems
+        data={gridResults}
+        extraData={`${pendingId} ${width}`}
+        numColumns={columnCount}
+        keyExtractor={({ id }) => id}
+        estimatedItemSize={cellSize.height}
+        getFixedItemSize={() => cellSize.height}
+        renderItem={({ item }) => (
+          <TileCell size={cellSize}>{renderTile(item, isRecentGrid)}</TileCell>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          hasSkeleton ? <SkeletonGrid columnCount={columnCount} cellSize={cellSize} /> : null
+        }
+        maintainVisibleContentPosition={false}
+        {...KEYBOARD_PROPS}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingLeft: LIST_PADDING, paddingRight: LIST_PADDING }}
+      />
+    </View>
   );
 }
