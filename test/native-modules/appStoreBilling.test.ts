@@ -72,6 +72,12 @@ describe('getEntitlement', () => {
     await expect(billing.getEntitlement()).rejects.toMatchObject({ code: 'offline' });
   });
 
+  it('reports offline when the entitlement query does, despite a cached price', async () => {
+    storeKit.getEntitlements.mockRejectedValue(createNativeError('ERR_NETWORK'));
+
+    await expect(billing.getEntitlement()).rejects.toMatchObject({ code: 'offline' });
+  });
+
   it('reports no entitlement after the subscription is withdrawn from sale', async () => {
     storeKit.getPrice.mockResolvedValueOnce(null);
 
