@@ -5,6 +5,8 @@ import type { DecodePlan, PhotoHeader } from '../../modules/photo-decoder';
 const MAX_DECODED_PIXEL_COUNT = 52_000_000;
 /** A decode of more pixels than an ordinary camera photo has is large. */
 const MAX_SMALL_DECODE_PIXEL_COUNT = 13_000_000;
+/** Android's JPEG decoder averages pixels up to this `sampleSize`, and skips pixels beyond it. */
+const MAX_JPEG_SAMPLE_SIZE = 8;
 
 export function getScaleToFit({ width, height }: Size, maxPixelCount: number): number {
   return Math.min(1, Math.sqrt(maxPixelCount / (width * height)));
@@ -21,10 +23,10 @@ function computeAndroidReduction(
 ): Pick<DecodePlan, 'sampleSize' | 'halvingCount'> {
   const requestedCount = Math.max(0, Math.floor(Math.log2(1 / scale)));
   if (header.isRegionDecodable) {
-    return { sampleSize: 2 ** requestedCount, halvingCount: 0 };
+    const sampleSize = Math.min(2 ** requestedCount, MAX_JPEG_SAMPLE_SIZE);
+    return { sampleSize, halvingCount: requestedCount - Math.log2(sampleSize) };
   }
-  // Only the JPEG decoder averages the pixels that it samples. The others skip pixels, so they
-  // sample no more than memory requires.
+  // The PNG and HEIC decoders skip pixels, so other formats sample no more than memory requires.
   const totalCount = Math.max(requestedCount, countHalvingsToFit(header, MAX_DECODED_PIXEL_COUNT));
   const sampledCount = Math.min(
     totalCount,

@@ -63,6 +63,14 @@ describe('computeDecodePlan', () => {
     expect(plan).toMatchObject({ sampleSize, halvingCount: 0, maxPixelSize: output.width });
   });
 
+  it('reduces a JPEG beyond one eighth by halving', () => {
+    const output = { width: 120, height: 90 };
+
+    const plan = computeDecodePlan(createHeader(SOURCE, true), WHOLE_PHOTO, output);
+
+    expect(plan).toMatchObject({ sampleSize: 8, halvingCount: 2 });
+  });
+
   it.each([
     { width: 4000, height: 3000, sampleSize: 1, halvingCount: 2 },
     { width: 8160, height: 6120, sampleSize: 2, halvingCount: 2 },
