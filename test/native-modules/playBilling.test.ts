@@ -124,6 +124,19 @@ describe('getEntitlement', () => {
     }
   );
 
+  it('rejects an empty purchase list while offline', async () => {
+    play.getOffers.mockRejectedValue(createNativeError('ERR_PLAY_12'));
+
+    await expect(billing.getEntitlement()).rejects.toMatchObject({ code: 'offline' });
+  });
+
+  it('grants a cached purchase while offline', async () => {
+    play.getOffers.mockRejectedValue(createNativeError('ERR_PLAY_12'));
+    mockPurchases({ subs: [createPurchase()] });
+
+    expect(await billing.getEntitlement()).toMatchObject({ isPro: true });
+  });
+
   it('acknowledges only the paid purchases that still need it', async () => {
     mockPurchases({
       subs: [
