@@ -1,13 +1,10 @@
-import MiniSearch, { type Query, type SearchResult } from 'minisearch';
 import type { CatalogEntry, CatalogImage } from './catalog/catalogTypes';
-import { getSingular, getTranspositions, splitWords } from './searchTerms';
+import { splitWords } from './searchTerms';
+import { createWordIndex, type Match } from './wordIndex';
 
 const MAX_RESULT_COUNT = 72;
 /** Bounds the cost of one query. */
 const MAX_WORD_COUNT = 6;
-const MIN_TYPO_WORD_LENGTH = 3;
-const MAX_PLURAL_ENDING_LENGTH = 3;
-const FIELD_BOOSTS = { themes: 7, title: 2.5, keywords: 1 };
 /** Score factor for each earlier result of the same collection, so that styles mix. */
 const COLLECTION_DECAY = 0.94;
 /** Score factor for each earlier variant of the same entry, so that subjects do not repeat. */
@@ -19,15 +16,28 @@ interface SearchIndex {
   findImages(query: string): CatalogImage[];
 }
 
-function rankImages(
-  entries: CatalogEntry[],
-  matches: SearchResult[],
-  words: string[]
-): CatalogImage[] {
+/** Multiplies the sum of an entry's scores by its count of words, so that full matches lead. */
+function combineMatches(matchesOfEachWord: Match[][]): Match[] {
+  if (matchesOfEachWord.length === 1) {
+    return matchesOfEachWord[0];
+  }
+  const totals = new Map<CatalogEntry, { score: number; wordCount: number }>();
+  for (const matches of matchesOfEachWord) {
+    for (const { entry, score } of matches) {
+      const total = totals.get(entry) ?? { score: 0, wordCount: 0 };
+      totals.set(entry, { score: total.score + score, wordCount: total.wordCount + 1 });
+    }
+  }
+  return [...totals]
+    .map(([entry, { score, wordCount }]) => ({ entry, score: score * wordCount }))
+    .sort((first, second) => second.score - first.score);
+}
+
+function rankImages(matches: Match[], words: string[]): CatalogImage[] {
   const collectionCounts = new Map<string, number>();
   const candidates: { image: CatalogImage; score: number }[] = [];
   for (const match of matches.slice(0, MAX_RESULT_COUNT)) {
-    const { collection, variants } = entries[match.id];
+    const { collection, variants } = match.entry;
     const earlierCount = collectionCounts.get(collection) ?? 0;
     collectionCounts.set(collection, earlierCount + 1);
     const namedIndex = variants.findIndex(({ style = '' }) => words.includes(style));
@@ -45,52 +55,11 @@ function rankImages(
 }
 
 export function createSearchIndex(entries: CatalogEntry[]): SearchIndex {
-  const prefixes = new Set(['']);
-
-  function collectTerms(text: string): string[] {
-    const terms = new Set(splitWords(text).map(getSingular));
-    for (const term of terms) {
-      for (let length = 1; length <= term.length; length += 1) {
-        prefixes.add(term.slice(0, length));
-      }
-    }
-    return [...terms];
-  }
-
-  const index = new MiniSearch({
-    fields: Object.keys(FIELD_BOOSTS),
-    tokenize: collectTerms,
-    searchOptions: {
-      tokenize: (term) => [term],
-      boost: FIELD_BOOSTS,
-      boostDocument: (entryIndex: number) => entries[entryIndex].weight,
-      weights: { prefix: 0.15, fuzzy: 0.45 },
-    },
-  });
-  index.addAll(entries.map((entry, id) => ({ ...entry, id })));
-
-  /** A word that starts an indexed term matches by prefix. Any other is taken for a typo. */
-  function buildWordQuery(word: string): Query {
-    const singular = getSingular(word);
-    const term = [singular, word].find((candidate) => prefixes.has(candidate));
-    if (term !== undefined || word.length < MIN_TYPO_WORD_LENGTH) {
-      return { queries: [term ?? word], prefix: word.length > 1 };
-    }
-    // An unfinished plural ("cherrie") and swapped letters are both 2 edits from their term.
-    const corrections = [`${word}s`, ...getTranspositions(word)]
-      // getSingular is slow, and changes only the ending of a regular plural.
-      .filter((correction) => prefixes.has(correction.slice(0, -MAX_PLURAL_ENDING_LENGTH)))
-      .map(getSingular)
-      .filter((correction) => prefixes.has(correction));
-    return { combineWith: 'OR', queries: [{ queries: [singular], fuzzy: 1 }, ...corrections] };
-  }
-
+  const { findMatches } = createWordIndex(entries);
   return {
     findImages(query) {
       const words = splitWords(query).slice(0, MAX_WORD_COUNT);
-      // MiniSearch multiplies a score by the count of matched words, so full matches lead.
-      const matches = index.search({ combineWith: 'OR', queries: words.map(buildWordQuery) });
-      return rankImages(entries, matches, words);
+      return rankImages(combineMatches(words.map(findMatches)), words);
     },
   };
 }

@@ -14,6 +14,8 @@ const EMOJI_SIZE = 432;
 const UNTHEMED_WEIGHT = 0.7;
 /** By Emojibase group: people (1) and symbols (8) rarely decorate a slide. */
 const GROUP_WEIGHTS: Partial<Record<number, number>> = { 1: 0.55, 8: 0.35 };
+/** The man and the woman of an activity repeat its gender-neutral emoji. */
+const GENDERED_WEIGHT = 0.25;
 /** The Emojibase group of skin tone swatches and hair styles. */
 const COMPONENT_GROUP = 2;
 
@@ -25,6 +27,10 @@ async function readPackageJson<T>(specifier: string): Promise<T> {
 /** The sources differ in case, leading zeros and variation selectors. */
 function normalizeHexcode(hexcode: string): string {
   return hexcode.toLowerCase().replace(/^0+|-fe0f/g, '');
+}
+
+function getUnthemedWeight(name: string, group: number): number {
+  return /^(wo)?man-/.test(name) ? GENDERED_WEIGHT : (GROUP_WEIGHTS[group] ?? UNTHEMED_WEIGHT);
 }
 
 function drawEmoji(iconSet: IconSet, name: string): string {
@@ -61,7 +67,7 @@ export async function loadEmojiEntries(): Promise<StickerEntry[]> {
       title: label,
       keywords: [unicode, 'emoji', ...tags, ...extraTags].join(' '),
       themes,
-      weight: themes ? 1 : (GROUP_WEIGHTS[group] ?? UNTHEMED_WEIGHT),
+      weight: themes ? 1 : getUnthemedWeight(name, group),
       variants: Object.entries({ '3d': shadedSet, flat: flatSet }).map(([style, iconSet]) => ({
         id: createImageId('sticker', `emoji ${name} ${style}`),
         title: `${label}, ${style}`,

@@ -2,13 +2,18 @@
 const EMOJI_THEMES = Object.entries({
   featured: `sparkles red-heart cherry-blossom butterfly mirror-ball cherries camera-with-flash
     ribbon sun`,
-  summer: `sun palm-tree watermelon beach-with-umbrella tropical-drink sunglasses water-wave
+  'summer vacation holiday': `sun palm-tree watermelon beach-with-umbrella tropical-drink sunglasses water-wave
     soft-ice-cream spiral-shell bikini hibiscus pineapple lemon sunflower thong-sandal coconut`,
   love: `red-heart two-hearts sparkling-heart love-letter kiss-mark heart-with-arrow rose
     pink-heart smiling-face-with-hearts heart-hands heart-with-ribbon revolving-hearts`,
   heart: 'red-heart pink-heart white-heart two-hearts sparkling-heart',
   birthday: `birthday-cake balloon party-popper wrapped-gift partying-face confetti-ball cupcake
     shortcake bottle-with-popping-cork crown`,
+  ring: 'ring gem-stone',
+  friend: 'people-hugging heart-hands clinking-glasses smiling-face-with-hearts victory-hand',
+  family: 'house-with-garden heart-hands people-hugging teddy-bear baby two-hearts',
+  cute: 'teddy-bear ribbon pink-heart rabbit-face strawberry hatching-chick cat-face',
+  'hike hiking': 'hiking-boot snow-capped-mountain camping compass evergreen-tree backpack',
   star: 'star glowing-star sparkles dizzy',
   party: 'party-popper mirror-ball confetti-ball balloon clinking-glasses partying-face',
   wedding: `ring bouquet clinking-glasses dove white-heart bottle-with-popping-cork
