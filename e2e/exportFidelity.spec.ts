@@ -69,6 +69,17 @@ test('large and small Display P3 photos export in sRGB', async ({ page }) => {
   expect(Math.max(...errors), `errors ${errors}`).toBeLessThanOrEqual(6);
 });
 
+test('a Samsung panorama, which has a trailer and no end marker, exports whole', async ({
+  page,
+}) => {
+  const jpeg = await createQuadrantImage(3000, 3000).jpeg().toBuffer();
+  const photo = Buffer.concat([jpeg.subarray(0, -2), Buffer.alloc(200), Buffer.from('SEFT')]);
+
+  const pixels = await exportColumns(page, [photo]);
+
+  expect(getQuadrantError(pixels, { x: 0, y: 0, width: 1080, height: 1350 })).toBeLessThan(5);
+});
+
 test('a grayscale photo keeps its gray level', async ({ page }) => {
   const photo = await createSolidImage(800, 1000, '#606060').toColorspace('b-w').jpeg().toBuffer();
 
