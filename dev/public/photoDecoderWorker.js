@@ -1,13 +1,19 @@
 // The pixel work of dev/stand-ins/browserPhotoDecoder.ts, off the main thread as on a phone.
 
+/** A Samsung panorama ends in a trailer and lacks the end marker, which the browser requires. */
+function addMissingEndMarker(data) {
+  const hasSamsungTrailer = new TextDecoder().decode(data.slice(-4)) === 'SEFT';
+  return hasSamsungTrailer ? new Blob([data, Uint8Array.of(0xff, 0xd9)]).arrayBuffer() : data;
+}
+
 /** A JPEG decodes directly at 1/2, 1/4 or 1/8 size. The other eighths alias fine detail. */
 async function decodeBlob(blob, sourceSize, scale) {
-  const signature = new DataView(await blob.slice(0, 2).arrayBuffer()).getUint16(0);
-  if (signature !== 0xffd8 || !('ImageDecoder' in self)) {
+  const fileData = await blob.arrayBuffer();
+  if (new DataView(fileData).getUint16(0) !== 0xffd8 || !('ImageDecoder' in self)) {
     return createImageBitmap(blob);
   }
   const decodeScale = [1 / 8, 1 / 4, 1 / 2].find((candidate) => candidate >= scale) ?? 1;
-  const data = await blob.arrayBuffer();
+  const data = await addMissingEndMarker(fileData);
   const decoder = new ImageDecoder({
     type: 'image/jpeg',
     data,
@@ -51,7 +57,7 @@ self.onmessage = ({ data: request, ports: [replyPort] }) => {
   queue = queue
     .then(() => decodeRegion(request))
     .then(
-      (reply) => replyPort.postMessage(reply, [reply.buffer]),
+      (result) => replyPort.postMessage({ result }, [result.buffer]),
       (error) => replyPort.postMessage({ errorMessage: String(error) })
     );
 };

@@ -4,8 +4,7 @@ import type { Size } from '@/document/geometry';
 import { MAX_CONCURRENT_DECODES, type PhotoDecoder, type PhotoInfo } from '@/services/PhotoDecoder';
 import { ServiceError } from '@/services/ServiceError';
 import type { BrowserBlobStore } from './browserBlobStore';
-
-type WorkerReply = { buffer: ArrayBuffer; isOpaque: boolean } | { errorMessage: string };
+import { createWorkerPool } from './createWorkerPool';
 
 function createUnsupportedError(uri: string, cause: unknown): ServiceError {
   return new ServiceError('unsupported-file', `uri ${uri} is not a supported image`, { cause });
@@ -27,7 +26,7 @@ export function createBrowserPhotoDecoder({ getBlob }: BrowserBlobStore): PhotoD
     { length: MAX_CONCURRENT_DECODES },
     () => new Worker('/photoDecoderWorker.js')
   );
-  let requestCount = 0;
+  const decodeInWorker = createWorkerPool<{ buffer: ArrayBuffer; isOpaque: boolean }>(workers);
 
   async function getInfo(uri: string): Promise<PhotoInfo> {
     assertUriAccess(uri);
@@ -42,17 +41,9 @@ export function createBrowserPhotoDecoder({ getBlob }: BrowserBlobStore): PhotoD
     async decodeRegion(uri, region, outputSize) {
       const sourceSize = await getInfo(uri);
       const request = { blob: getBlob(uri), sourceSize, region, outputSize };
-      const { port1, port2 } = new MessageChannel();
-      requestCount += 1;
-      workers[requestCount % MAX_CONCURRENT_DECODES].postMessage(request, [port2]);
-      const { data: reply } = await new Promise<MessageEvent<WorkerReply>>((resolve) => {
-        port1.onmessage = resolve;
+      const { buffer, isOpaque } = await decodeInWorker(request).catch((error: unknown) => {
+        throw createUnsupportedError(uri, error);
       });
-      port1.close();
-      if ('errorMessage' in reply) {
-        throw createUnsupportedError(uri, reply.errorMessage);
-      }
-      const { buffer, isOpaque } = reply;
       const data = new Uint8Array(buffer);
       return { ...outputSize, isOpaque, data: isOpaque ? data : premultiplyAlpha(data) };
     },

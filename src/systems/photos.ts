@@ -8,10 +8,9 @@ import { getAssetUri, isLibraryAsset } from '@/services/assetUri';
 import type { PhotoInfo } from '@/services/PhotoDecoder';
 import { getErrorCode } from '@/services/ServiceError';
 import type { Services } from '@/services/Services';
-import type { DetectedSubjects } from '@/services/SubjectDetector';
+import { type DetectedSubjects, MAX_CONCURRENT_DETECTIONS } from '@/services/SubjectDetector';
 import { getExceededLimit, type PhotoFailure } from '@/systems/photoFailures';
 
-const DETECTION_CONCURRENCY = 2;
 /** Counted from the start of a detection, not from the time that it was queued. */
 const DETECTION_TIMEOUT_MS = 20_000;
 const NO_SUBJECTS: DetectedSubjects = { faceBoxes: [], salientBox: null };
@@ -44,7 +43,7 @@ export function buildPhotoSource(
 
 export function createPhotoStore(services: Services): PhotoStore {
   const { photoDecoder, photoLibrary, subjectDetector } = services;
-  const enqueueDetection = pLimit(DETECTION_CONCURRENCY);
+  const enqueueDetection = pLimit(MAX_CONCURRENT_DETECTIONS);
   const detections = new Map<string, Promise<DetectedSubjects>>();
   const fileNames = new Map<string, string | null>();
 
