@@ -14,7 +14,7 @@ const withManifestSettings: ConfigPlugin = (config) =>
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
     // The interface is in English, and slides are always ordered left to right.
     application.$['android:supportsRtl'] = 'false';
-    // Decoded pixels count against the Java heap until Hermes collects their ArrayBuffer.
+    // Decoded pixels count against the Java heap until they are copied to JavaScript.
     application.$['android:largeHeap'] = 'true';
 
     // A foldable's two screens can differ in density; unfolding must not restart the activity.

@@ -7,7 +7,7 @@ import {
   MAX_CONCURRENT_DECODES,
   type PhotoDecoder,
 } from '@/services/PhotoDecoder';
-import type { PhotoDecoderModule } from '../../modules/photo-decoder';
+import type { NativePixels, PhotoDecoderModule } from '../../modules/photo-decoder';
 
 /** To read a header, iOS loads the whole original and blocks a thread until it arrives. */
 const MAX_CONCURRENT_HEADER_READS = 4;
@@ -27,12 +27,13 @@ export function createPhotoDecoder(decoderModule: PhotoDecoderModule): PhotoDeco
   async function decodeRegion(uri: string, region: Rect, output: Size): Promise<DecodedPixels> {
     const header = await decoderModule.getInfo(uri);
     const plan = computeDecodePlan(header, region, output);
-    const decodePixels = (): Promise<ArrayBuffer> => decoderModule.decodePixels(uri, plan);
-    const buffer = isLargeDecode(header, region, plan)
+    const decodePixels = (): Promise<NativePixels> => decoderModule.decodePixels(uri, plan);
+    const pixels = isLargeDecode(header, region, plan)
       ? await limitLargeDecodes(decodePixels)
       : await decodePixels();
     const { width, height } = output;
-    return { width, height, data: new Uint8Array(buffer), isOpaque: header.isOpaque };
+    const data = pixels instanceof Uint8Array ? pixels : new Uint8Array(pixels);
+    return { width, height, data, isOpaque: header.isOpaque };
   }
 
   return {
