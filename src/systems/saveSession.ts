@@ -1,8 +1,10 @@
 import { type ObservablePrimitive, observablePrimitive } from '@legendapp/state';
 import type { Systems } from '@/systems/createSystems';
 import type { Editor } from '@/systems/editor';
-import { exportSlides } from '@/systems/exportSlides';
+import { type SlideEncoding, startSlideEncoding } from '@/systems/slideEncoding';
+import { writeSlides } from '@/systems/writeSlides';
 import { createRange } from '@/utils/createRange';
+import { hasSameItems } from '@/utils/hasSameItems';
 
 /** EXIF times have whole seconds. */
 const CAPTURE_TIME_STEP_MS = 1000;
@@ -18,9 +20,11 @@ export interface SaveState {
 
 export interface SaveSession {
   state$: ObservablePrimitive<SaveState>;
+  /** Starts encoding the unlocked slides, so that saving them only has to write the files. */
+  prepareSlides(): void;
   /** Skips slides that are locked or already saved, and does nothing while a save is running. */
   saveSlides(slideIndexes: number[]): Promise<void>;
-  /** Stops after the slide that is being written. */
+  /** Stops after the slide that is being written, and discards prepared slides. */
   cancelSave(): void;
 }
 
@@ -41,6 +45,7 @@ export function createSaveSession(
   });
   let controller = new AbortController();
   let captureTimeMs = 0;
+  let preparedEncoding: SlideEncoding | null = null;
 
   function updateState(changes: Partial<SaveState>): void {
     state$.set({ ...state$.peek(), ...changes });
@@ -60,13 +65,41 @@ export function createSaveSession(
     updateState({ savedIndexes: savedIndexes.sort((first, second) => first - second) });
   }
 
-  async function saveSlides(requestedIndexes: number[]): Promise<void> {
-    const document = editor.project$.peek();
-    // Read once: a running save finishes even if the subscription lapses.
+  function getUnlockedIndexes(): number[] {
     const { isPro } = systems.entitlement.entitlement$.peek();
-    const slideIndexes = createRange(document.slideCount).filter(
-      (index) =>
-        requestedIndexes.includes(index) && !isSlideLocked(index, isPro) && !isSlideSaved(index)
+    const { slideCount } = editor.project$.peek();
+    return createRange(slideCount).filter((index) => !isSlideLocked(index, isPro));
+  }
+
+  function prepareSlides(): void {
+    if (state$.peek().status === 'idle' && !controller.signal.aborted) {
+      preparedEncoding ??= startSlideEncoding(
+        systems,
+        editor.project$.peek(),
+        getUnlockedIndexes()
+      );
+    }
+  }
+
+  async function takeEncoding(slideIndexes: number[]): Promise<SlideEncoding> {
+    const document = editor.project$.peek();
+    const prepared = preparedEncoding;
+    preparedEncoding = null;
+    if (
+      prepared?.document === document &&
+      hasSameItems(prepared.slideIndexes, slideIndexes) &&
+      !prepared.hasFailed()
+    ) {
+      return prepared;
+    }
+    await prepared?.stopEncoding();
+    return startSlideEncoding(systems, document, slideIndexes);
+  }
+
+  async function saveSlides(requestedIndexes: number[]): Promise<void> {
+    // Read once: a running save finishes even if the subscription lapses.
+    const slideIndexes = getUnlockedIndexes().filter(
+      (index) => requestedIndexes.includes(index) && !isSlideSaved(index)
     );
     if (state$.peek().status === 'saving' || slideIndexes.length === 0) {
       return;
@@ -75,9 +108,7 @@ export function createSaveSession(
     updateState({ status: 'saving', attemptedIndexes: slideIndexes, error: null });
     try {
       await editor.flushAutosave();
-      await exportSlides(systems, {
-        document,
-        slideIndexes,
+      await writeSlides(systems.services, await takeEncoding(slideIndexes), {
         signal: controller.signal,
         getNextCaptureTime,
         onSlideSaved: markSlideSaved,
@@ -88,5 +119,11 @@ export function createSaveSession(
     }
   }
 
-  return { state$, saveSlides, cancelSave: () => controller.abort() };
+  function cancelSave(): void {
+    controller.abort();
+    void preparedEncoding?.stopEncoding();
+    preparedEncoding = null;
+  }
+
+  return { state$, prepareSlides, saveSlides, cancelSave };
 }

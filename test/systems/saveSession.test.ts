@@ -1,15 +1,20 @@
-import { observablePrimitive } from '@legendapp/state';
+import { type ObservablePrimitive, observablePrimitive } from '@legendapp/state';
 import { createPhotoFrame, createProject } from '@test/builders';
 import { createFakeServices, type FakeServices } from '@test/fakes/FakeServices';
 import { addGeneratedPhoto, createQuadrantImage } from '@test/generatedPhotos';
 import { trackImages } from '@test/imageTracker';
+import { waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
+import type { Project } from '@/document/schema';
+import { ServiceError } from '@/services/ServiceError';
 import { createSystems, type Systems } from '@/systems/createSystems';
 import { createSaveSession, type SaveSession } from '@/systems/saveSession';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 let services: FakeServices;
 let systems: Systems;
 let session: SaveSession;
+let project$: ObservablePrimitive<Project>;
 let flushAutosave: jest.Mock<Promise<boolean>>;
 
 async function setEntitlement(kind: 'none' | 'yearly'): Promise<void> {
@@ -43,7 +48,7 @@ beforeEach(async () => {
   const image = createQuadrantImage(540, 540).withExif({ IFD0: { Make: 'CameraMaker' } });
   const source = await addGeneratedPhoto(services, 'photo.jpg', image);
   const frames = [createPhotoFrame({ ...source, x: 2, width: 0.5, height: 0.5 })];
-  const project$ = observablePrimitive(createProject({ frames }));
+  project$ = observablePrimitive(createProject({ frames }));
   flushAutosave = jest.fn(async () => true);
   session = createSaveSession(systems, { project$, flushAutosave });
   await setEntitlement('yearly');
@@ -90,8 +95,6 @@ it('flushes autosave before it reads a photo', async () => {
 });
 
 it('names a slide differently each time it is saved', async () => {
-  const project$ = observablePrimitive(createProject());
-
   await session.saveSlides([0]);
   await createSaveSession(systems, { project$, flushAutosave }).saveSlides([0]);
 
@@ -112,6 +115,64 @@ it('copies no metadata from a photo', async () => {
 
   const [{ bytes }] = await services.photoLibrary.getSavedSlides();
   expect(Buffer.from(bytes).includes('CameraMaker')).toBe(false);
+});
+
+describe('with prepared slides', () => {
+  let decodeRegion: jest.SpyInstance;
+
+  beforeEach(async () => {
+    decodeRegion = jest.spyOn(services.photoDecoder, 'decodeRegion');
+    session.prepareSlides();
+    await waitFor(() => expect(decodeRegion).toHaveBeenCalled());
+  });
+
+  afterEach(() => session.cancelSave());
+
+  it('saves them without decoding again', async () => {
+    await session.saveSlides([0, 1, 2]);
+
+    expect(await getSavedSlideNumbers()).toEqual([1, 2, 3]);
+    expect(decodeRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it('writes none before the request', async () => {
+    expect(await getSavedSlideNumbers()).toEqual([]);
+  });
+
+  it('writes only the requested ones', async () => {
+    await session.saveSlides([2]);
+
+    expect(await getSavedSlideNumbers()).toEqual([3]);
+  });
+
+  it('saves the project as it is at the request', async () => {
+    project$.set({ ...project$.peek(), format: 'story' });
+
+    await session.saveSlides([0, 1, 2]);
+
+    const [{ bytes }] = await services.photoLibrary.getSavedSlides();
+    expect(await sharp(bytes).metadata()).toMatchObject({ height: 1920 });
+  });
+});
+
+it('encodes again when preparing the slides failed', async () => {
+  const getInfo = jest.spyOn(services.photoDecoder, 'getInfo');
+  getInfo.mockRejectedValueOnce(new ServiceError('cloud-only', 'the network is unavailable'));
+  session.prepareSlides();
+  await yieldToEventLoop();
+
+  await session.saveSlides([0, 1, 2]);
+
+  expect(await getSavedSlideNumbers()).toEqual([1, 2, 3]);
+});
+
+it('prepares no slide after the sheet has closed', () => {
+  const getInfo = jest.spyOn(services.photoDecoder, 'getInfo');
+  session.cancelSave();
+
+  session.prepareSlides();
+
+  expect(getInfo).not.toHaveBeenCalled();
 });
 
 describe('when cancelled', () => {

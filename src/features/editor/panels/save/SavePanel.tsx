@@ -1,6 +1,6 @@
 import { useValue } from '@legendapp/state/react';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Panel } from '@/features/editor/panels/Panel';
 import { SavedStrip } from '@/features/editor/panels/save/SavedStrip';
@@ -33,9 +33,10 @@ export function SavePanel(): ReactNode {
     return uncheckedIndexes.includes(slideIndex) ? 'unchecked' : 'checked';
   }
 
-  function openPaywall(): void {
-    navigation.navigate('Paywall', { document });
-  }
+  const openPaywall = useCallback(
+    () => navigation.navigate('Paywall', { document }),
+    [navigation, document]
+  );
 
   const statuses = createRange(document.slideCount).map(getSlideStatus);
   const checkedIndexes = findSlideIndexes(statuses, 'checked');
@@ -67,7 +68,7 @@ export function SavePanel(): ReactNode {
           document={document}
           statuses={statuses}
           isDisabled={isSaving}
-          onChange={setUncheckedIndexes}
+          setUncheckedIndexes={setUncheckedIndexes}
           onUnlock={openPaywall}
         />
       )}

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { SceneThumbnail } from '@/components/SceneThumbnail';
@@ -18,10 +18,10 @@ interface SlideCheckboxProps {
   width: number;
   status: SlideStatus;
   isDisabled: boolean;
-  onPress(): void;
+  onPress(slideIndex: number, status: SlideStatus): void;
 }
 
-export function SlideCheckbox({
+export const SlideCheckbox = memo(function SlideCheckbox({
   status,
   isDisabled,
   onPress,
@@ -36,7 +36,7 @@ export function SlideCheckbox({
       aria-checked={status === 'checked'}
       disabled={isDisabled || status === 'saved'}
       className="items-center gap-1.5 pt-1 opacity-100"
-      onPress={onPress}
+      onPress={() => onPress(thumbnailProps.slideIndex, status)}
     >
       <View>
         <SceneThumbnail {...thumbnailProps} className="rounded-thumbnail" />
@@ -68,4 +68,4 @@ export function SlideCheckbox({
       </Text>
     </Touchable>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { type Dispatch, type ReactNode, type SetStateAction, useCallback } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -16,7 +16,7 @@ interface SlideSelectionProps {
   /** One for each slide. */
   statuses: SlideStatus[];
   isDisabled: boolean;
-  onChange(uncheckedIndexes: number[]): void;
+  setUncheckedIndexes: Dispatch<SetStateAction<number[]>>;
   onUnlock(): void;
 }
 
@@ -28,23 +28,26 @@ export function SlideSelection({
   document,
   statuses,
   isDisabled,
-  onChange,
+  setUncheckedIndexes,
   onUnlock,
 }: SlideSelectionProps): ReactNode {
   const width = useSlideWidth(document.format, document.slideCount);
   const checkedIndexes = findSlideIndexes(statuses, 'checked');
-  const uncheckedIndexes = findSlideIndexes(statuses, 'unchecked');
-  const isAllChecked = uncheckedIndexes.length === 0;
+  const isAllChecked = !statuses.includes('unchecked');
 
-  function handlePress(slideIndex: number): void {
-    if (statuses[slideIndex] === 'locked') {
-      onUnlock();
-    } else if (statuses[slideIndex] === 'checked') {
-      onChange([...uncheckedIndexes, slideIndex]);
-    } else {
-      onChange(uncheckedIndexes.filter((index) => index !== slideIndex));
-    }
-  }
+  // Stable, so that saving one slide renders only its checkbox again.
+  const handlePress = useCallback(
+    (slideIndex: number, status: SlideStatus): void => {
+      if (status === 'locked') {
+        onUnlock();
+      } else if (status === 'checked') {
+        setUncheckedIndexes((indexes) => [...indexes, slideIndex]);
+      } else {
+        setUncheckedIndexes((indexes) => indexes.filter((index) => index !== slideIndex));
+      }
+    },
+    [onUnlock, setUncheckedIndexes]
+  );
 
   return (
     <>
@@ -60,7 +63,7 @@ export function SlideSelection({
             width={width}
             status={status}
             isDisabled={isDisabled}
-            onPress={() => handlePress(slideIndex)}
+            onPress={handlePress}
           />
         ))}
       </ScrollRow>
@@ -84,7 +87,7 @@ export function SlideSelection({
             variant="link"
             size="small"
             disabled={isDisabled}
-            onPress={() => onChange(isAllChecked ? checkedIndexes : [])}
+            onPress={() => setUncheckedIndexes(isAllChecked ? checkedIndexes : [])}
           />
         </View>
       )}

@@ -4,6 +4,7 @@ import { describeSavedSlides } from '@/features/editor/panels/save/saveMessages'
 import { useEditor } from '@/features/editor/useEditor';
 import { useSystems } from '@/hooks/useSystems';
 import { createSaveSession, type SaveSession, type SaveState } from '@/systems/saveSession';
+import { SETTLE_DURATION_MS } from '@/theme/motion';
 import { formatCount } from '@/utils/formatCount';
 import { playSuccessHaptic } from '@/utils/haptics';
 
@@ -14,6 +15,12 @@ export function useSaveSession(): [SaveState, SaveSession['saveSlides']] {
   const [session] = useState(() => createSaveSession(systems, editor));
 
   useEffect(() => editor.activePanel$.onChange(session.cancelSave), [editor, session]);
+
+  // Encoding blocks JavaScript, so the sheet's animation and first thumbnails come before it.
+  useEffect(() => {
+    const timer = setTimeout(session.prepareSlides, SETTLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [session]);
 
   async function saveSlides(slideIndexes: number[]): Promise<void> {
     await session.saveSlides(slideIndexes);

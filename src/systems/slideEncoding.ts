@@ -1,0 +1,62 @@
+import { encodeJpeg } from '@/rendering/encodeJpeg';
+import type { SceneDocument } from '@/rendering/sceneTypes';
+import type { Systems } from '@/systems/createSystems';
+import { createSlideRenderer } from '@/systems/slideRenderer';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
+
+const JPEG_QUALITY = 95;
+
+export interface SlideEncoding {
+  document: SceneDocument;
+  slideIndexes: number[];
+  /** In the order of `slideIndexes`. After a failure or a stop, the remaining ones reject. */
+  jpegPromises: Promise<Uint8Array>[];
+  hasFailed(): boolean;
+  /** Skips the slides that have not started, and resolves once every bitmap is released. */
+  stopEncoding(): Promise<void>;
+}
+
+/** Renders the ascending `slideIndexes` from the originals and encodes them, one by one. */
+export function startSlideEncoding(
+  systems: Pick<Systems, 'fonts' | 'services'>,
+  document: SceneDocument,
+  slideIndexes: number[]
+): SlideEncoding {
+  const rendererPromise = createSlideRenderer(systems, document, slideIndexes);
+  const jpegPromises: Promise<Uint8Array>[] = [];
+  let isStopped = false;
+  let hasFailed = false;
+
+  async function encodeSlide(slideIndex: number): Promise<Uint8Array> {
+    const renderer = await rendererPromise;
+    if (isStopped) {
+      throw new Error(`encoding stopped before slideIndex ${slideIndex}`);
+    }
+    return encodeJpeg(await renderer.renderSlide(slideIndex), JPEG_QUALITY);
+  }
+
+  async function releaseBitmapsWhenSettled(): Promise<void> {
+    const [renderer, ...jpegs] = await Promise.allSettled([rendererPromise, ...jpegPromises]);
+    hasFailed = jpegs.some(({ status }) => status === 'rejected');
+    if (renderer.status === 'fulfilled') {
+      await renderer.value.releaseBitmaps();
+    }
+  }
+
+  for (const slideIndex of slideIndexes) {
+    const previousSlide = jpegPromises.at(-1)?.then(yieldToEventLoop) ?? Promise.resolve();
+    jpegPromises.push(previousSlide.then(() => encodeSlide(slideIndex)));
+  }
+  const release = releaseBitmapsWhenSettled();
+
+  return {
+    document,
+    slideIndexes,
+    jpegPromises,
+    hasFailed: () => hasFailed,
+    stopEncoding() {
+      isStopped = true;
+      return release;
+    },
+  };
+}
