@@ -1,7 +1,8 @@
 import { assertSlideIndex, clampFrameHorizontally, getSlideIndexAt } from '@/document/canvas';
 import { clampValue, EPSILON, getFrameBounds } from '@/document/geometry';
 import { MAX_SLIDE_COUNT, MIN_FRAME_SIZE, MIN_SLIDE_COUNT } from '@/document/limits';
-import type { Frame, Project } from '@/document/schema';
+import { getPhotoFrames } from '@/document/photoFrame';
+import type { Frame, LayoutCell, PhotoFrame, Project } from '@/document/schema';
 import { refitCrop } from '@/document/subjectCrop';
 import { createRange } from '@/utils/createRange';
 import { moveItem } from '@/utils/moveItem';
@@ -58,7 +59,40 @@ function spansEverySlide(frame: Frame, slideCount: number): boolean {
   return bounds.x < 1 - EPSILON && bounds.x + bounds.width > slideCount - 1 + EPSILON;
 }
 
-/** A frame moves with the slide that holds its center. A frame that spans every slide stays. */
+/** True when the photo's layout depends on no slide but the one that holds it. */
+function hasSingleSlideCell({ layoutCell }: PhotoFrame): boolean {
+  return layoutCell !== undefined && layoutCell.firstSlideIndex === layoutCell.lastSlideIndex;
+}
+
+function shiftLayoutCell(cell: LayoutCell, offset: number): LayoutCell {
+  return {
+    ...cell,
+    left: cell.left + offset,
+    right: cell.right + offset,
+    firstSlideIndex: cell.firstSlideIndex + offset,
+    lastSlideIndex: cell.lastSlideIndex + offset,
+  };
+}
+
+function shiftFrame(frame: Frame, offset: number, slideCount: number): Frame {
+  const shifted = clampFrameHorizontally({ ...frame, x: frame.x + offset }, slideCount);
+  return shifted.kind === 'photo' && shifted.layoutCell
+    ? { ...shifted, layoutCell: shiftLayoutCell(shifted.layoutCell, offset) }
+    : shifted;
+}
+
+/** A template takes the photos in the order of `frames`. They must be its first items. */
+function sortPhotosBySlide(project: Project): Project {
+  const photos = getPhotoFrames(project).sort(
+    (first, second) => getSlideIndexAt(project, first.x) - getSlideIndexAt(project, second.x)
+  );
+  return { ...project, frames: [...photos, ...project.frames.slice(photos.length)] };
+}
+
+/**
+ * A frame moves with the slide that holds its center. A frame that spans every slide stays.
+ * The template stays if it lays out each slide by itself.
+ */
 export function moveSlide(project: Project, fromIndex: number, toIndex: number): Project {
   assertSlideIndex(project, fromIndex);
   assertSlideIndex(project, toIndex);
@@ -71,7 +105,14 @@ export function moveSlide(project: Project, fromIndex: number, toIndex: number):
     const offset = slideOrder.indexOf(slideIndex) - slideIndex;
     return offset === 0 || spansEverySlide(frame, project.slideCount)
       ? frame
-      : clampFrameHorizontally({ ...frame, x: frame.x + offset }, project.slideCount);
+      : shiftFrame(frame, offset, project.slideCount);
   });
-  return { ...project, frames, templateId: null };
+  const keepsTemplate =
+    project.templateId !== null &&
+    getPhotoFrames(project).every(
+      (photo, index) => photo === project.frames[index] && hasSingleSlideCell(photo)
+    );
+  return keepsTemplate
+    ? sortPhotosBySlide({ ...project, frames })
+    : { ...project, frames, templateId: null };
 }

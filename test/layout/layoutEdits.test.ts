@@ -36,6 +36,23 @@ function getLargestMove(previous: Project, next: Project): number {
   );
 }
 
+describe('moveSlide', () => {
+  it('leaves a wall whose margin sets the same frames as before the move', () => {
+    const project = buildLandscapes(9);
+    const expected = moveSlide(setMargin(project, 20), 2, 0);
+
+    expect(getLargestMove(expected, setMargin(moveSlide(project, 2, 0), 20))).toBeCloseTo(0, 6);
+  });
+
+  it('keeps the template of a wall', () => {
+    expect(moveSlide(buildLandscapes(9), 2, 0).templateId).toBe('wall');
+  });
+
+  it('drops a template that spans slides', () => {
+    expect(moveSlide(buildLandscapes(3), 2, 0).templateId).toBeNull();
+  });
+});
+
 describe('applyTemplate', () => {
   it('keeps the frame ids in order', () => {
     const project = applyTemplate(buildLandscapes(3), scrapbook, 2);
