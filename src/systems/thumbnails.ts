@@ -1,14 +1,20 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import { fromByteArray } from 'base64-js';
 import pLimit from 'p-limit';
 import { encodeJpeg } from '@/rendering/encodeJpeg';
-import { renderSceneImage, type SceneView } from '@/rendering/renderSceneImage';
+import { getMeanColor } from '@/rendering/getMeanColor';
+import { createSceneView, renderSceneImage, type SceneView } from '@/rendering/renderSceneImage';
+import type { SceneDocument } from '@/rendering/sceneTypes';
 import { getBitmapRequests } from '@/rendering/screenBitmaps';
+import { getSingleSlideRange } from '@/rendering/slideRange';
 import type { BitmapCache } from '@/systems/bitmapCache';
 import type { BitmapSnapshot } from '@/systems/bitmapSnapshot';
 import type { FontStore } from '@/systems/fonts';
 import { loadDocumentFonts } from '@/systems/loadDocumentFonts';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 const JPEG_QUALITY = 90;
+const SAMPLE_WIDTH_PX = 20;
 const MAX_CACHED_CHARACTER_COUNT = 8_000_000;
 
 interface Thumbnail {
@@ -18,6 +24,8 @@ interface Thumbnail {
 
 export interface ThumbnailStore {
   renderThumbnail(view: SceneView, fonts: FontStore): Promise<Thumbnail>;
+  /** Returns the mean color of a slide's middle, where new text lands. */
+  sampleCenterColor(document: SceneDocument, slideIndex: number, fonts: FontStore): Promise<string>;
   getCachedUri(view: SceneView): string | undefined;
   /** Queues a render. Resolves with a data URI, or undefined if aborted before it starts. */
   loadUri(view: SceneView, fonts: FontStore, signal: AbortSignal): Promise<string | undefined>;
@@ -32,7 +40,11 @@ export function createThumbnailStore({
   const cachedUris = new Map<string, string>();
   const limitRender = pLimit(1);
 
-  async function renderThumbnail(view: SceneView, fontStore: FontStore): Promise<Thumbnail> {
+  /** The caller disposes the image. */
+  async function renderImage(
+    view: SceneView,
+    fontStore: FontStore
+  ): Promise<{ image: SkImage; hasPlaceholder: boolean }> {
     const { document, range, widthPx } = view;
     const fonts = await loadDocumentFonts(fontStore, document);
     const pixelsPerSlide = widthPx / (range.endIndex - range.startIndex + 1);
@@ -50,10 +62,15 @@ export function createThumbnailStore({
         });
       });
       const image = renderSceneImage(view, { bitmaps, fonts });
-      return { jpegBytes: encodeJpeg(image, JPEG_QUALITY), hasPlaceholder: assetErrors.size > 0 };
+      return { image, hasPlaceholder: assetErrors.size > 0 };
     } finally {
       unsubscribe?.();
     }
+  }
+
+  async function renderThumbnail(view: SceneView, fonts: FontStore): Promise<Thumbnail> {
+    const { image, hasPlaceholder } = await renderImage(view, fonts);
+    return { jpegBytes: encodeJpeg(image, JPEG_QUALITY), hasPlaceholder };
   }
 
   function getCachedUri(view: SceneView): string | undefined {
@@ -82,12 +99,21 @@ export function createThumbnailStore({
 
   return {
     renderThumbnail,
+    async sampleCenterColor(document, slideIndex, fonts) {
+      const view = createSceneView(document, getSingleSlideRange(slideIndex), SAMPLE_WIDTH_PX);
+      const { image } = await renderImage(view, fonts);
+      const y = Math.floor(image.height() / 2) - 1;
+      try {
+        return getMeanColor(image, { x: 3, y, width: SAMPLE_WIDTH_PX - 6, height: 3 });
+      } finally {
+        image.dispose();
+      }
+    },
     getCachedUri,
     loadUri: async (view, fonts, signal) =>
       getCachedUri(view) ??
       limitRender(async () => {
-        // A render blocks JavaScript, so pending input and layout run first.
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await yieldToEventLoop();
         return signal.aborted ? undefined : (getCachedUri(view) ?? renderUri(view, fonts));
       }),
     clearCachedUris: () => cachedUris.clear(),

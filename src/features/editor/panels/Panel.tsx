@@ -1,58 +1,26 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { EdgeFade } from '@/components/EdgeFade';
-import { SHEET_HANDLE_HEIGHT } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { type PanelVariant, useMaxPanelHeight } from '@/features/editor/panels/useMaxPanelHeight';
 import { useEditor } from '@/features/editor/useEditor';
 import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
-import { HEADER_HEIGHT } from '@/theme/dimensions';
-
-/**
- * - `controls` is as tall as its content, which scrolls once the canvas would get too small.
- * - `list` has a fixed height, and its content scrolls itself.
- * - `modal` may cover the canvas.
- */
-type PanelVariant = 'controls' | 'list' | 'modal';
-
-const MAX_PANEL_HEIGHTS = { sheet: 500, floating: 380 };
-/** The title row and one text field. */
-const MIN_PANEL_HEIGHT = 108;
-/** The least height that a panel leaves to the canvas, as a fraction of the height they divide. */
-const CANVAS_FRACTIONS = {
-  controls: { idle: 0.36, typing: 0.5 },
-  list: { idle: 0.36, typing: 0 },
-  modal: { idle: 0, typing: 0 },
-};
-
-function useMaxPanelHeight(variant: PanelVariant, keyboardHeight: number): number {
-  const { height } = useWindowLayout();
-  const { top } = useSafeAreaInsets();
-  const { panel } = useEditorMetrics();
-  const isTyping = keyboardHeight > 0;
-  const freeHeight = height - top - Math.max(panel.bottom, keyboardHeight) - SHEET_HANDLE_HEIGHT;
-  if (panel.placement === 'side') {
-    return isTyping || variant === 'modal' ? freeHeight - 8 : freeHeight - HEADER_HEIGHT;
-  }
-  const canvasFraction = CANVAS_FRACTIONS[variant][isTyping ? 'typing' : 'idle'];
-  const panelHeight = Math.max(
-    (freeHeight - HEADER_HEIGHT) * (1 - canvasFraction),
-    MIN_PANEL_HEIGHT
-  );
-  return Math.round(
-    variant === 'modal' ? panelHeight : Math.min(panelHeight, MAX_PANEL_HEIGHTS[panel.placement])
-  );
-}
 
 /** Returns the width of a panel's body, inside its gutters. */
 export function usePanelContentWidth(): number {
   return useEditorMetrics().panel.width - 32;
 }
 
+export interface PanelHandle {
+  /** Scrolls to the end once the content has grown. */
+  revealNextRows(): void;
+}
+
 interface PanelProps {
+  ref?: Ref<PanelHandle>;
   title: string;
   variant?: PanelVariant;
   /** Null hides the button, for a panel whose footer closes it. */
@@ -64,6 +32,7 @@ interface PanelProps {
 
 /** The title row and body of an editor panel. The body has 16 pt gutters. */
 export function Panel({
+  ref,
   title,
   variant = 'controls',
   closeLabel = 'Done',
@@ -76,6 +45,21 @@ export function Panel({
   const maxHeight = useMaxPanelHeight(variant, keyboardHeight);
   const isOnBottomEdge = useEditorMetrics().panel.placement === 'sheet' && keyboardHeight === 0;
   const endsWithFade = variant !== 'list' && !footer;
+  const scrollRef = useRef<ScrollView>(null);
+  const isRevealPending = useRef(false);
+
+  useImperativeHandle(ref, () => ({
+    revealNextRows() {
+      isRevealPending.current = true;
+    },
+  }));
+
+  function handleContentSizeChange(): void {
+    if (isRevealPending.current) {
+      isRevealPending.current = false;
+      scrollRef.current?.scrollToEnd();
+    }
+  }
 
   return (
     <View
@@ -102,10 +86,12 @@ export function Panel({
       ) : (
         <View className="shrink">
           <ScrollView
+            ref={scrollRef}
             className="grow-0"
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerClassName="gap-2 px-4 pt-1 pb-4"
+            onContentSizeChange={handleContentSizeChange}
           >
             {children}
           </ScrollView>

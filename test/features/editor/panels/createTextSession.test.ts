@@ -1,18 +1,26 @@
 import { createPhotoFrame, createProject, createTextFrame } from '@test/builders';
-import { createFakeServices } from '@test/fakes/FakeServices';
+import { createFakeServices, type FakeServices } from '@test/fakes/FakeServices';
+import { addGeneratedPhoto, createSolidImage } from '@test/generatedPhotos';
+import { waitFor } from '@testing-library/react-native';
 import type { Project } from '@/document/schema';
+import { DEFAULT_TEXT_STYLE } from '@/document/textEdits';
 import {
   createTextSession,
   type TextSession,
 } from '@/features/editor/panels/text/createTextSession';
 import { measureText } from '@/rendering/text/textLayout';
+import { createSystems, type Systems } from '@/systems/createSystems';
 import { createEditor, type Editor } from '@/systems/editor';
-import { createFontStore, type FontStore } from '@/systems/fonts';
+import type { FontStore } from '@/systems/fonts';
 
+let services: FakeServices;
+let systems: Systems;
 let fonts: FontStore;
 
 beforeEach(async () => {
-  fonts = createFontStore(createFakeServices());
+  services = createFakeServices();
+  systems = createSystems(services);
+  fonts = systems.fonts;
   await fonts.loadFonts([]);
 });
 
@@ -25,9 +33,14 @@ function openEditor(overrides: Partial<Project> = {}): Editor {
 function openSession(editor: Editor, frameId: string | null = null): TextSession {
   editor.selectFrame(frameId);
   editor.openPanel('text');
-  const session = createTextSession(editor, fonts);
+  const session = createTextSession(editor, systems);
   session.startSession();
   return session;
+}
+
+async function openSessionOnPhoto(color: string): Promise<TextSession> {
+  const source = await addGeneratedPhoto(services, 'photo.jpg', createSolidImage(80, 100, color));
+  return openSession(openEditor({ frames: [createPhotoFrame(source)] }));
 }
 
 describe('new text', () => {
@@ -67,6 +80,24 @@ describe('new text', () => {
     editor.closePanel();
 
     expect(editor.placeholderFrame$.peek()).toBeNull();
+  });
+
+  it('turns dark on a bright photo', async () => {
+    const session = await openSessionOnPhoto('#F0E8E0');
+
+    await waitFor(() =>
+      expect(session.frame$.peek()).toMatchObject({ color: '#2B2118', hasShadow: false })
+    );
+  });
+
+  it('turns white again on a dark photo', async () => {
+    fonts.lastTextStyle$.set({ ...DEFAULT_TEXT_STYLE, color: '#2B2118', hasShadow: false });
+
+    const session = await openSessionOnPhoto('#405060');
+
+    await waitFor(() =>
+      expect(session.frame$.peek()).toMatchObject({ color: '#FFFFFF', hasShadow: true })
+    );
   });
 
   it('is white with a shadow on a photo', () => {

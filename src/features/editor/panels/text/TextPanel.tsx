@@ -1,7 +1,7 @@
 import { useValue } from '@legendapp/state/react';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ColorPickerPanel } from '@/features/editor/panels/ColorPickerPanel';
-import { Panel } from '@/features/editor/panels/Panel';
+import { Panel, type PanelHandle } from '@/features/editor/panels/Panel';
 import { CaptionField } from '@/features/editor/panels/text/CaptionField';
 import { createTextSession } from '@/features/editor/panels/text/createTextSession';
 import {
@@ -14,11 +14,12 @@ import { useSystems } from '@/hooks/useSystems';
 
 export function TextPanel(): ReactNode {
   const editor = useEditor();
-  const { fonts } = useSystems();
-  const [session] = useState(() => createTextSession(editor, fonts));
+  const systems = useSystems();
+  const [session] = useState(() => createTextSession(editor, systems));
   const frame = useValue(session.frame$);
   const [pickerKey, setPickerKey] = useState<ColorKey | null>(null);
   const [shouldFocusField, setShouldFocusField] = useState(true);
+  const panelRef = useRef<PanelHandle>(null);
   useEffect(() => session.startSession(), [session]);
 
   function openPicker(colorKey: ColorKey): void {
@@ -38,7 +39,7 @@ export function TextPanel(): ReactNode {
     );
   }
   return (
-    <Panel title="Text">
+    <Panel ref={panelRef} title="Text">
       <CaptionField
         text={frame.text}
         autoFocus={shouldFocusField}
@@ -50,6 +51,7 @@ export function TextPanel(): ReactNode {
         textStyle={frame}
         session={session}
         onOpenPicker={openPicker}
+        onExpand={() => panelRef.current?.revealNextRows()}
       />
     </Panel>
   );

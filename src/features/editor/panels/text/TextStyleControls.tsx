@@ -35,12 +35,15 @@ interface TextStyleControlsProps {
   textStyle: TextStyle;
   session: TextSession;
   onOpenPicker(colorKey: ColorKey): void;
+  /** Fires when a switch is about to add rows. */
+  onExpand(): void;
 }
 
 export function TextStyleControls({
   textStyle,
   session,
   onOpenPicker,
+  onExpand,
 }: TextStyleControlsProps): ReactNode {
   const { face, sizePt, color, align, outlineWidth, outlineColor, backingColor } = textStyle;
   const { previewStyle, commitStyle } = session;
@@ -49,6 +52,9 @@ export function TextStyleControls({
   const hasOutline = outlineWidth > 0 || isWidthSliderInUse;
 
   function toggleOutline(isOn: boolean): void {
+    if (isOn) {
+      onExpand();
+    }
     setIsWidthSliderInUse(false);
     commitStyle({
       outlineWidth: isOn ? DEFAULT_OUTLINE_WIDTH_PT : 0,
@@ -62,6 +68,9 @@ export function TextStyleControls({
   }
 
   function toggleBacking(isOn: boolean): void {
+    if (isOn) {
+      onExpand();
+    }
     commitStyle({ backingColor: isOn ? ensureContrast(INKS.white.color, color) : null });
   }
 

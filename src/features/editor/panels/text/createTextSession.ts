@@ -13,12 +13,13 @@ import {
   putTextFrame,
   type TextStyle,
 } from '@/document/textEdits';
-import { ensureLegibleStyle } from '@/features/editor/panels/text/textContrast';
+import { chooseAutomaticInk, ensureLegibleStyle } from '@/features/editor/panels/text/textContrast';
 import { reflowText } from '@/rendering/text/reflowText';
+import type { Systems } from '@/systems/createSystems';
 import type { Editor } from '@/systems/editor';
-import type { FontStore } from '@/systems/fonts';
 import { createId } from '@/utils/createId';
 import { runBestEffort } from '@/utils/runBestEffort';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 export const PLACEHOLDER_TEXT = 'Your text';
 
@@ -47,12 +48,16 @@ function getInitialFrame(editor: Editor, lastStyle: TextStyle | null): TextFrame
 }
 
 /** Edits the selected text frame, or a new one, for as long as the Text panel is open. */
-export function createTextSession(editor: Editor, fonts: FontStore): TextSession {
+export function createTextSession(
+  editor: Editor,
+  { fonts, images }: Pick<Systems, 'fonts' | 'images'>
+): TextSession {
   const frame$ = observablePrimitive(getInitialFrame(editor, fonts.lastTextStyle$.peek()));
   let zIndex = editor.project$.peek().frames.length;
   /** The frame before a drag of the size slider. Reflowing from it makes the drag reversible. */
   let resizeOrigin: TextFrame | null = null;
   let isTyping = false;
+  let isInkAutomatic = isBlankText(frame$.peek().text);
 
   function editFrame(frame: TextFrame, changes: Partial<TextFrame>): TextFrame {
     const sceneFonts = fonts.sceneFonts$.peek();
@@ -79,7 +84,20 @@ export function createTextSession(editor: Editor, fonts: FontStore): TextSession
     });
   }
 
+  async function adaptInkToSlide(): Promise<void> {
+    const { id, x } = frame$.peek();
+    await yieldToEventLoop();
+    const project = editor.project$.peek();
+    const color = await images.thumbnails.sampleCenterColor(project, Math.floor(x), fonts);
+    const frame = frame$.peek();
+    const ink = chooseAutomaticInk(frame, color);
+    if (ink && isInkAutomatic && frame.id === id) {
+      previewChanges(frame, ink);
+    }
+  }
+
   function previewStyle(style: Partial<TextStyle>): void {
+    isInkAutomatic = false;
     if (isTyping) {
       editor.commitPreview();
       isTyping = false;
@@ -123,9 +141,13 @@ export function createTextSession(editor: Editor, fonts: FontStore): TextSession
     startSession() {
       editor.selectFrame(findFrame(editor.project$.peek(), frame$.peek().id)?.id ?? null);
       const stopObserving = observe(followSelection);
+      if (isInkAutomatic) {
+        void runBestEffort('adapt the ink to the slide', adaptInkToSlide);
+      }
       // The panel stays mounted while it closes, so the session ends before the unmount.
       const stopListening = editor.activePanel$.onChange(stopSession);
       function stopSession(): void {
+        isInkAutomatic = false;
         stopObserving();
         stopListening();
         editor.placeholderFrame$.set(null);

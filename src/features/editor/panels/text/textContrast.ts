@@ -9,6 +9,12 @@ import type { TextStyle } from '@/document/textEdits';
 
 /** Below this contrast ratio, two colors are hard to tell apart even in large text. */
 const MIN_CONTRAST_RATIO = 2;
+/** A shadow does not help dark text. */
+const MIN_DARK_INK_CONTRAST_RATIO = 4.5;
+
+function hasOwnContrast(style: TextStyle): boolean {
+  return style.outlineWidth > 0 || style.backingColor !== null;
+}
 
 /** Returns `color` if it is distinguishable from `adjacentColor`, or else an ink that is. */
 export function ensureContrast(color: string, adjacentColor: string): string {
@@ -21,11 +27,25 @@ export function ensureContrast(color: string, adjacentColor: string): string {
 /** Recolors `style` if new text at `center` would be invisible on a plain background. */
 export function ensureLegibleStyle(style: TextStyle, project: Project, center: Point): TextStyle {
   const backgroundColor = getPlainColor(project.background);
-  const hasOwnContrast = style.outlineWidth > 0 || style.backingColor !== null;
   const isOnPhoto = getPhotoFrames(project).some((photo) => containsPoint(photo, center, 0));
-  if (hasOwnContrast || !backgroundColor || isOnPhoto) {
+  if (hasOwnContrast(style) || !backgroundColor || isOnPhoto) {
     return style;
   }
   const color = ensureContrast(style.color, backgroundColor);
   return color === style.color ? style : { ...style, color, hasShadow: false };
+}
+
+/** Switches between the two automatic inks when `style` is hard to read on a photo or texture. */
+export function chooseAutomaticInk(style: TextStyle, meanColor: string): Partial<TextStyle> | null {
+  const contrastRatio = colorKit.contrastRatio(style.color, meanColor);
+  if (hasOwnContrast(style)) {
+    return null;
+  }
+  if (style.color === INKS.white.color && contrastRatio < MIN_CONTRAST_RATIO) {
+    return { color: INKS.espresso.color, hasShadow: false };
+  }
+  if (style.color === INKS.espresso.color && contrastRatio < MIN_DARK_INK_CONTRAST_RATIO) {
+    return { color: INKS.white.color, hasShadow: true };
+  }
+  return null;
 }
