@@ -43,6 +43,22 @@ test('one finger on an unselected frame pans the view', async ({ page }) => {
   expect((await getFramePoint(page, 'photo-1')).x).toBeCloseTo(299.8, 0);
 });
 
+test('a trackpad scroll pans the view', async ({ page }) => {
+  const start = await getFramePoint(page, 'photo-0');
+  await page.mouse.move(start.x, start.y);
+
+  // A trackpad's vertical delta, unlike a wheel's, is not a multiple of 120.
+  await page.evaluate(({ x, y }) => {
+    const init = { bubbles: true, clientX: x, clientY: y, deltaX: 100, wheelDeltaY: -3 };
+    // The first event only activates the pan.
+    for (const _eventIndex of [0, 1, 2]) {
+      document.elementFromPoint(x, y)?.dispatchEvent(new WheelEvent('wheel', init));
+    }
+  }, start);
+
+  await expect.poll(async () => (await getFramePoint(page, 'photo-1')).x).toBeCloseTo(299.8, 0);
+});
+
 test('a flick continues with momentum', async ({ page }) => {
   // Explicit event times and a fixed clock make the velocity independent of the machine's load.
   await page.evaluate((time) => Object.assign(Date, { now: () => time }), Date.now());

@@ -67,7 +67,9 @@ test.describe(() => {
     await page.getByRole('radio', { name: 'Profile' }).click();
     await captureScreen('crash');
     await page.evaluate(() => localStorage.setItem('project:project-1', '{'));
-    await getButton(page, 'Back to start').click();
+    await getButton(page, 'Report a problem').click();
+    await captureScreen('report-crash');
+    await getButton(page, 'Back').click();
     await getButton(page, 'Continue project').click();
     await getButton(page, 'Try again').waitFor();
     await captureScreen('editor-unreadable');

@@ -47,6 +47,8 @@ defineScreenshotFlow(
 defineScreenshotFlow('panorama offer', { isMain: true }, async (page, captureScreen) => {
   await buildFromSamples(page, ['panorama-sunset.jpg']);
   await captureScreen('hint-panorama');
+  await getButton(page, /^Use \d+ slides$/).click();
+  await captureScreen('hint-panorama-accepted');
 });
 
 defineScreenshotFlow('photo arranged by hand', { isMain: false }, async (page, captureScreen) => {

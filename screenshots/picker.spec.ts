@@ -59,6 +59,21 @@ defineScreenshotFlow('picker library states', { isMain: false }, async (page, ca
   await captureScreen('picker-loading');
 });
 
+defineScreenshotFlow('picker page error', { isMain: false }, async (page, captureScreen) => {
+  await launchApp(page);
+  await page.evaluate(() => {
+    const { photoLibrary } = devControls.services;
+    const { getPhotos } = photoLibrary;
+    photoLibrary.getPhotos = async (query) => {
+      photoLibrary.getPhotos = () => Promise.reject(new Error('no cursor'));
+      return { photos: (await getPhotos(query)).photos.slice(0, 9), nextCursor: '9' };
+    };
+  });
+  await getButton(page, 'New project').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen('picker-page-error');
+});
+
 defineScreenshotFlow('picker selection states', { isMain: false }, async (page, captureScreen) => {
   await launchApp(page);
   await addLibraryPhotos(page, [{ fileName: 'IMG_2041.jpg', bytes: new Uint8Array(8) }]);

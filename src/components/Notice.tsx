@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
-interface NoticeProps {
+export interface NoticeProps {
   icon: LucideIcon;
   message: string;
   isError?: boolean;

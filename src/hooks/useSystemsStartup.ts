@@ -4,13 +4,19 @@ import { loadStoredState } from '@/systems/loadStoredState';
 import { runBestEffort } from '@/utils/runBestEffort';
 
 /** Starts the work that launch does not wait for. Returns the function that stops listening. */
-function startBackgroundWork({ services, entitlement, fonts, shares, shelf }: Systems): () => void {
+function startBackgroundWork(systems: Systems): () => void {
+  const { services, entitlement, fonts, projects, projectThumbnails, shares, shelf } = systems;
+  const [latestProject] = projects.visibleProjects$.peek();
   const removeBillingListener = services.billing.addChangeListener(entitlement.refreshEntitlement);
   const removeShareListener = services.shareReceiver.addShareListener(shares.importShare);
   void entitlement.refreshEntitlement();
   void shares.importShare();
   void shelf.purgeRemovedItems();
   void runBestEffort('preload the fonts', () => fonts.loadFonts([]));
+  // The app can have ended in the middle of an edit.
+  if (latestProject) {
+    void projectThumbnails.updateThumbnail(latestProject.id);
+  }
   return () => {
     removeBillingListener();
     removeShareListener();

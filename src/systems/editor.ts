@@ -30,6 +30,8 @@ export interface Editor extends EditorDocument, Autosave {
   visibleSlideIndex$: ObservablePrimitive<number>;
   /** Incremented by `showSlide`; the canvas then scrolls to `visibleSlideIndex$`. */
   scrollRequestCount$: ObservablePrimitive<number>;
+  /** Incremented by `showAllSlides`; the canvas then zooms out. */
+  overviewRequestCount$: ObservablePrimitive<number>;
   /** Drawn over the project but never stored: the prompt for text that is still empty. */
   placeholderFrame$: ObservablePrimitive<TextFrame | null>;
   /** Overrides intensity or warmth during a slider drag, with no React render of the scene. */
@@ -38,6 +40,7 @@ export interface Editor extends EditorDocument, Autosave {
   openPanel(panelId: PanelId): void;
   closePanel(): void;
   showSlide(slideIndex: number): void;
+  showAllSlides(): void;
 }
 
 /** Creates the state of one editing session. */
@@ -52,6 +55,7 @@ export function createEditor(
   const mode$ = observablePrimitive<EditorMode>('arrange');
   const visibleSlideIndex$ = observablePrimitive(0);
   const scrollRequestCount$ = observablePrimitive(0);
+  const overviewRequestCount$ = observablePrimitive(0);
 
   function selectFrame(frameId: string | null): void {
     batch(() => {
@@ -85,6 +89,7 @@ export function createEditor(
     mode$,
     visibleSlideIndex$,
     scrollRequestCount$,
+    overviewRequestCount$,
     placeholderFrame$: observablePrimitive<TextFrame | null>(null),
     liveAdjustment: makeMutable<LiveAdjustment | null>(null),
     selectFrame,
@@ -94,5 +99,6 @@ export function createEditor(
       visibleSlideIndex$.set(slideIndex);
       scrollRequestCount$.set((count) => count + 1);
     },
+    showAllSlides: () => overviewRequestCount$.set((count) => count + 1),
   };
 }

@@ -55,7 +55,6 @@ export function SlideGrid({ project, width }: { project: Project; width: number 
             aria-label={`Slide ${slideIndex + 1}`}
             aria-checked={slideIndex === visibleSlideIndex}
             accessibilityActions={MOVE_ACTIONS}
-            className="items-center gap-1.5"
             onAccessibilityAction={({ nativeEvent }) => {
               const toIndex = slideIndex + (nativeEvent.actionName === 'moveLater' ? 1 : -1);
               handleMove(slideIndex, clampValue(toIndex, 0, project.slideCount - 1));
@@ -71,14 +70,12 @@ export function SlideGrid({ project, width }: { project: Project; width: number 
               />
               <ThumbnailOutline />
               {slideIndex === visibleSlideIndex && <SelectionRing />}
+              <View className="absolute bottom-1 left-1 min-h-5 min-w-5 items-center justify-center rounded-full bg-black/70 px-1">
+                <Text variant="label" className="font-semibold text-on-accent">
+                  {slideIndex + 1}
+                </Text>
+              </View>
             </View>
-            <Text
-              variant="caption"
-              isMuted={slideIndex !== visibleSlideIndex}
-              maxFontSizeMultiplier={1.3}
-            >
-              {slideIndex + 1}
-            </Text>
           </Touchable>
         </DraggableCell>
       ))}

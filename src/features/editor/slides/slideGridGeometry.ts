@@ -1,11 +1,10 @@
 import { clampValue, type Point, type Size } from '@/document/geometry';
 
 const COLUMN_GAP = 8;
-/** Room below a thumbnail for its number. */
-const LABEL_HEIGHT = 30;
+const ROW_GAP = 8;
 const MIN_CELL_WIDTH = 44;
 /** Thumbnails shrink until the rows fit this height, so that a drag rarely needs a scroll. */
-const PREFERRED_GRID_HEIGHT = 270;
+const PREFERRED_GRID_HEIGHT = 230;
 
 export interface SlideGridGeometry {
   slideCount: number;
@@ -23,7 +22,7 @@ export function computeSlideGrid(
   const getCellWidth = (count: number): number =>
     Math.floor((width + COLUMN_GAP) / count) - COLUMN_GAP;
   const cellWidth = getCellWidth(columnCount);
-  const cell = { width: cellWidth, height: Math.round(cellWidth * slideHeight) + LABEL_HEIGHT };
+  const cell = { width: cellWidth, height: Math.round(cellWidth * slideHeight) + ROW_GAP };
   const height = Math.ceil(slideCount / columnCount) * cell.height;
   return height > PREFERRED_GRID_HEIGHT && getCellWidth(columnCount + 1) >= MIN_CELL_WIDTH
     ? computeSlideGrid(width, slideCount, slideHeight, columnCount + 1)

@@ -1,8 +1,9 @@
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Notice } from '@/components/Notice';
 import { CropBar } from '@/features/editor/canvas/CropBar';
-import { LayoutHints } from '@/features/editor/hints/LayoutHints';
+import { useLayoutHint } from '@/features/editor/hints/useLayoutHint';
 import { SlideStrip } from '@/features/editor/slides/SlideStrip';
 import { SelectionBar } from '@/features/editor/toolbar/SelectionBar';
 import { Toolbar } from '@/features/editor/toolbar/Toolbar';
@@ -40,20 +41,28 @@ export function EditorDock(): ReactNode {
   const hasPanel = useValue(() => editor.activePanel$.get() !== null);
   const hasSelection = useValue(() => editor.selectedFrameId$.get() !== null);
   const { dockHeight, dockRowCount, panel } = useEditorMetrics();
-  const isStripCovered = isCropping || hasPanel || (hasSelection && dockRowCount === 1);
   const isToolbarCovered = isCropping || (hasPanel && panel.placement !== 'floating');
-  // A hint takes the selection bar's row while that is free.
-  const hintBottom = dockHeight - (dockRowCount === 2 && !hasSelection ? DOCK_ROW_HEIGHT - 8 : 0);
+  const hint = useLayoutHint();
+  const visibleHint = isCropping || hasPanel ? null : hint;
+  // The rows go to the selection bar, then to a hint, then to the strip. Row -1 is over the canvas.
+  const hintRowIndex = Number(hasSelection) < dockRowCount ? Number(hasSelection) : -1;
+  const usedRowCount = Number(hasSelection) + Number(visibleHint !== null);
+  const isStripCovered = isCropping || hasPanel || usedRowCount >= dockRowCount;
 
   return (
     <>
-      <View
-        pointerEvents="box-none"
-        className="absolute w-full max-w-[440px] self-center px-4 pb-1"
-        style={{ bottom: hintBottom }}
-      >
-        <LayoutHints isVisible={!isCropping && !hasPanel} />
-      </View>
+      {visibleHint && (
+        <View
+          pointerEvents="box-none"
+          className="absolute w-full max-w-[440px] justify-center self-center px-4"
+          style={{
+            bottom: dockHeight - (hintRowIndex + 1) * DOCK_ROW_HEIGHT,
+            minHeight: DOCK_ROW_HEIGHT,
+          }}
+        >
+          <Notice {...visibleHint} />
+        </View>
+      )}
       <View
         pointerEvents="box-none"
         className="absolute inset-x-0 bottom-0 justify-end"

@@ -98,7 +98,14 @@ describe('getNextViewport', () => {
     focus: 'none',
     selectionBounds,
     scrollRequestCount: 0,
+    overviewRequestCount: 0,
   };
+
+  it('shows every slide at an overview request', () => {
+    const viewport = getNextViewport(FIRST_SLIDE, 0, state, { ...state, overviewRequestCount: 1 });
+
+    expect(viewport.scale * PHONE.canvasSize.width).toBeCloseTo(PHONE.freeSize.width - 32);
+  });
 
   it('reveals a new selection that is out of view', () => {
     const viewport = getNextViewport(FIRST_SLIDE, 0, { ...state, selectionBounds: null }, state);

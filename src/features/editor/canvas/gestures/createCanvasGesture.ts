@@ -11,6 +11,7 @@ import {
   changePointers,
   finishTouch,
   movePointers,
+  scrollWithTrackpad,
 } from '@/features/editor/canvas/gestures/touchHandlers';
 
 /** A third pointer is ignored. */
@@ -27,6 +28,8 @@ export function createCanvasGesture(options: CanvasGestureOptions): PanGesture {
   return Gesture.Pan()
     .withTestId('canvas-gesture')
     .averageTouches(true)
+    .enableTrackpadTwoFingerGesture(true)
+    .onChange(({ changeX, changeY }) => scrollWithTrackpad(options, { x: changeX, y: changeY }))
     .onTouchesDown(({ allTouches }) => changePointers(options, getPoints(allTouches)))
     .onTouchesMove(({ allTouches }) => movePointers(options, getPoints(allTouches)))
     .onTouchesUp(({ allTouches, changedTouches }) => {

@@ -2,6 +2,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point } from '@/document/geometry';
 import type { Frame } from '@/document/schema';
+import { addVectors } from '@/document/vectors';
 import type { Tap } from '@/features/editor/canvas/gestures/createTapHandler';
 import {
   type GestureFeedback,
@@ -18,7 +19,7 @@ import {
 } from '@/features/editor/canvas/gestures/touchSession';
 import type { LiveSelection } from '@/features/editor/canvas/useLiveSelection';
 import { convertToCanvasPoint, type Viewport } from '@/features/editor/canvas/viewport/coordinates';
-import { dragViewport } from '@/features/editor/canvas/viewport/navigation';
+import { clampViewport, dragViewport } from '@/features/editor/canvas/viewport/navigation';
 import {
   type AnimatedViewport,
   releaseViewport,
@@ -123,6 +124,16 @@ export function movePointers(options: CanvasGestureOptions, points: Point[]): vo
   }
 }
 
+/** A pan with no pointer down, and so no session, is a trackpad's scroll. */
+export function scrollWithTrackpad(options: CanvasGestureOptions, change: Point): void {
+  'worklet';
+  if (!options.session.get()) {
+    const start = options.viewport.get();
+    options.motion.set('held');
+    options.viewport.set(clampViewport({ ...start, ...addVectors(start, change) }, options.layout));
+  }
+}
+
 function endSession(options: CanvasGestureOptions, velocity: Point): void {
   'worklet';
   options.session.set(null);
@@ -142,6 +153,7 @@ export function finishTouch(options: CanvasGestureOptions, velocity: Point): voi
   'worklet';
   const session = options.session.get();
   if (!session) {
+    endSession(options, ZERO_VELOCITY);
     return;
   }
   if (isSessionStale(options, session)) {

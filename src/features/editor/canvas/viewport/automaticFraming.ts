@@ -5,7 +5,13 @@ import {
   getVisibleRect,
   type Viewport,
 } from '@/features/editor/canvas/viewport/coordinates';
-import { fitCrop, fitSlide, fitText, revealRect } from '@/features/editor/canvas/viewport/framing';
+import {
+  fitCanvas,
+  fitCrop,
+  fitSlide,
+  fitText,
+  revealRect,
+} from '@/features/editor/canvas/viewport/framing';
 
 /** What the open panel or mode edits. */
 export type Focus = 'none' | 'slide' | 'selection' | 'text' | 'crop';
@@ -15,6 +21,7 @@ export interface FramingState {
   focus: Focus;
   selectionBounds: Rect | null;
   scrollRequestCount: number;
+  overviewRequestCount: number;
 }
 
 function isRectVisible(bounds: Rect, viewport: Viewport, layout: BoardLayout): boolean {
@@ -41,6 +48,9 @@ export function getNextViewport(
   next: FramingState
 ): Viewport {
   const { layout, focus, selectionBounds: bounds } = next;
+  if (next.overviewRequestCount !== previous.overviewRequestCount) {
+    return fitCanvas(layout);
+  }
   if (next.scrollRequestCount !== previous.scrollRequestCount) {
     return fitSlide(slideIndex, layout);
   }

@@ -47,6 +47,7 @@ export function useAutomaticFraming(controller: ViewportController): void {
     focus: useValue(() => getFocus(editor)),
     selectionBounds: focusedFrame ? getFrameBounds(focusedFrame) : null,
     scrollRequestCount: useValue(editor.scrollRequestCount$),
+    overviewRequestCount: useValue(editor.overviewRequestCount$),
   });
   const previousStateRef = useRef(state);
   const restorePointRef = useRef<RestorePoint | null>(null);
