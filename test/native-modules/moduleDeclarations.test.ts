@@ -12,7 +12,7 @@ function readNativeFunctionNames(directory: string): string[] {
     .filter((entry) => /Module\.(swift|kt)$/.test(entry))
     .map((entry) => readFileSync(path.join(directory, entry), 'utf8'))
     .join('\n');
-  return findNames(source, /AsyncFunction\("(\w+)"\)/g);
+  return findNames(source, /AsyncFunction(?:<\w+>)?\("(\w+)"\)/g);
 }
 
 function readMethodNames(filePath: string, interfaceName: string): string[] {

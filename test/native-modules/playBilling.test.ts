@@ -4,7 +4,7 @@ import { createPlayStore } from '@/native-modules/billing/createPlayStore';
 import type { Billing } from '@/services/Billing';
 import type { PlayBillingModule, PlayProductType, PlayPurchase } from '../../modules/store-billing';
 
-let play: jest.Mocked<PlayBillingModule>;
+let playModule: jest.Mocked<PlayBillingModule>;
 let billing: Billing;
 
 function createPurchase(overrides: Partial<PlayPurchase> = {}): PlayPurchase {
@@ -19,11 +19,13 @@ function createPurchase(overrides: Partial<PlayPurchase> = {}): PlayPurchase {
 }
 
 function mockPurchases(purchasesByType: Partial<Record<PlayProductType, PlayPurchase[]>>): void {
-  play.getPurchases.mockImplementation(async (productType) => purchasesByType[productType] ?? []);
+  playModule.getPurchases.mockImplementation(
+    async (productType) => purchasesByType[productType] ?? []
+  );
 }
 
 beforeEach(() => {
-  play = {
+  playModule = {
     addListener: jest.fn(),
     getOffers: jest.fn().mockResolvedValue([
       { offerId: 'discount', offerToken: 'discount-token', formattedPrice: '$9.99' },
@@ -31,9 +33,10 @@ beforeEach(() => {
     ]),
     purchaseProduct: jest.fn().mockResolvedValue([createPurchase({ isAcknowledged: false })]),
     getPurchases: jest.fn().mockResolvedValue([]),
+    hasInternetAccess: jest.fn().mockResolvedValue(true),
     acknowledgePurchase: jest.fn(),
   };
-  billing = createBilling(createPlayStore(play), {
+  billing = createBilling(createPlayStore(playModule), {
     yearly: 'pro.yearly',
     lifetime: 'pro.lifetime',
   });
@@ -53,7 +56,7 @@ describe('getProducts', () => {
     [3, 'unknown'],
     [5, 'unknown'],
   ])('reports response code %i as %s', async (responseCode, code) => {
-    play.getOffers.mockRejectedValue(createNativeError(`ERR_PLAY_${responseCode}`));
+    playModule.getOffers.mockRejectedValue(createNativeError(`ERR_PLAY_${responseCode}`));
 
     await expect(billing.getProducts()).rejects.toMatchObject({ code });
   });
@@ -63,18 +66,18 @@ describe('purchase', () => {
   it('buys the offer whose price was shown', async () => {
     await billing.purchase('pro.yearly');
 
-    expect(play.purchaseProduct).toHaveBeenCalledWith('pro.yearly', 'subs', 'base-token');
+    expect(playModule.purchaseProduct).toHaveBeenCalledWith('pro.yearly', 'subs', 'base-token');
   });
 
   it('acknowledges the purchase', async () => {
     await billing.purchase('pro.yearly');
 
-    expect(play.acknowledgePurchase).toHaveBeenCalledWith('token');
+    expect(playModule.acknowledgePurchase).toHaveBeenCalledWith('token');
   });
 
   it('grants Pro when only the acknowledgement fails', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-    play.acknowledgePurchase.mockRejectedValue(createNativeError('ERR_PLAY_12'));
+    playModule.acknowledgePurchase.mockRejectedValue(createNativeError('ERR_PLAY_12'));
 
     expect(await billing.purchase('pro.yearly')).toEqual({
       status: 'purchased',
@@ -83,25 +86,25 @@ describe('purchase', () => {
   });
 
   it('reports an unpaid purchase as pending', async () => {
-    play.purchaseProduct.mockResolvedValue([createPurchase({ isPurchased: false })]);
+    playModule.purchaseProduct.mockResolvedValue([createPurchase({ isPurchased: false })]);
 
     expect(await billing.purchase('pro.yearly')).toEqual({ status: 'pending' });
   });
 
   it('reports USER_CANCELED as a cancellation', async () => {
-    play.purchaseProduct.mockRejectedValue(createNativeError('ERR_PLAY_1'));
+    playModule.purchaseProduct.mockRejectedValue(createNativeError('ERR_PLAY_1'));
 
     expect(await billing.purchase('pro.yearly')).toEqual({ status: 'cancelled' });
   });
 
   it('rejects NETWORK_ERROR with offline', async () => {
-    play.purchaseProduct.mockRejectedValue(createNativeError('ERR_PLAY_12'));
+    playModule.purchaseProduct.mockRejectedValue(createNativeError('ERR_PLAY_12'));
 
     await expect(billing.purchase('pro.yearly')).rejects.toMatchObject({ code: 'offline' });
   });
 
   it('restores a product on ITEM_ALREADY_OWNED', async () => {
-    play.purchaseProduct.mockRejectedValue(createNativeError('ERR_PLAY_7'));
+    playModule.purchaseProduct.mockRejectedValue(createNativeError('ERR_PLAY_7'));
     mockPurchases({ subs: [createPurchase()] });
 
     expect(await billing.purchase('pro.yearly')).toMatchObject({ status: 'purchased' });
@@ -124,14 +127,14 @@ describe('getEntitlement', () => {
     }
   );
 
-  it('rejects an empty purchase list while offline', async () => {
-    play.getOffers.mockRejectedValue(createNativeError('ERR_PLAY_12'));
+  it('rejects an empty purchase list while offline, despite a cached price', async () => {
+    playModule.hasInternetAccess.mockResolvedValue(false);
 
     await expect(billing.getEntitlement()).rejects.toMatchObject({ code: 'offline' });
   });
 
   it('grants a cached purchase while offline', async () => {
-    play.getOffers.mockRejectedValue(createNativeError('ERR_PLAY_12'));
+    playModule.hasInternetAccess.mockResolvedValue(false);
     mockPurchases({ subs: [createPurchase()] });
 
     expect(await billing.getEntitlement()).toMatchObject({ isPro: true });
@@ -148,6 +151,6 @@ describe('getEntitlement', () => {
 
     await billing.getEntitlement();
 
-    expect(play.acknowledgePurchase.mock.calls).toEqual([['paid']]);
+    expect(playModule.acknowledgePurchase.mock.calls).toEqual([['paid']]);
   });
 });

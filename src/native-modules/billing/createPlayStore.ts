@@ -6,6 +6,7 @@ import type {
 } from '@/native-modules/billing/Store';
 import { describeNativeError } from '@/native-modules/nativeError';
 import type { ProductKind } from '@/services/Billing';
+import { ServiceError } from '@/services/ServiceError';
 import { runBestEffort } from '@/utils/runBestEffort';
 import type {
   PlayBillingModule,
@@ -85,7 +86,12 @@ export function createPlayStore(playBilling: PlayBillingModule): Store {
       const purchasesByType = await Promise.all(
         Object.values(PRODUCT_TYPES).map((productType) => playBilling.getPurchases(productType))
       );
-      return completePurchases(purchasesByType.flat());
+      const purchases = purchasesByType.flat();
+      // Play can list a product from its cache, so a product request does not detect this case.
+      if (purchases.length === 0 && !(await playBilling.hasInternetAccess())) {
+        throw new ServiceError('offline', 'purchases is empty while the device is offline');
+      }
+      return completePurchases(purchases);
     },
   };
 }
