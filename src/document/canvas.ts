@@ -1,4 +1,4 @@
-import { getSlideHeight } from '@/document/formats';
+import { getSlideHeight, SLIDE_WIDTH_PX } from '@/document/formats';
 import {
   clampValue,
   EPSILON,
@@ -51,4 +51,17 @@ export function clampFrameHorizontally<T extends FrameGeometry>(frame: T, slideC
 export function clampFrameToCanvas<T extends FrameGeometry>(frame: T, canvas: CanvasSettings): T {
   const y = clampSpanCenter(frame.y, getFrameBounds(frame).height, getSlideHeight(canvas.format));
   return clampFrameHorizontally({ ...frame, y }, canvas.slideCount);
+}
+
+/** Frames on one slide keep their order. */
+export function sortBySlide<T extends Point>(canvas: CanvasSettings, frames: T[]): T[] {
+  return [...frames].sort(
+    (first, second) => getSlideIndexAt(canvas, first.x) - getSlideIndexAt(canvas, second.x)
+  );
+}
+
+/** `EPSILON` rounds two computations of one half-pixel edge the same way. */
+export function roundToPixel(slideWidths: number): number {
+  'worklet';
+  return Math.round((slideWidths + EPSILON) * SLIDE_WIDTH_PX);
 }

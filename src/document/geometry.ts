@@ -64,3 +64,7 @@ export function intersectRects(first: Rect, second: Rect): Rect | null {
   const height = Math.min(first.y + first.height, second.y + second.height) - y;
   return width > EPSILON && height > EPSILON ? { x, y, width, height } : null;
 }
+
+export function convertToGeometry({ x, y, width, height }: Rect, rotation = 0): FrameGeometry {
+  return { x: x + width / 2, y: y + height / 2, width, height, rotation };
+}

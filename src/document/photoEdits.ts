@@ -2,6 +2,7 @@ import { getCanvasSize, getSlideCenter, getSlideRect } from '@/document/canvas';
 import { getSlideHeight } from '@/document/formats';
 import { addFrame, updateFrame } from '@/document/frameEdits';
 import type { Rect } from '@/document/geometry';
+import { convertToGeometry } from '@/document/geometry';
 import { MIN_FRAME_SIZE } from '@/document/limits';
 import { buildPhotoFrame } from '@/document/photoFrame';
 import type { PhotoFrame, PhotoSource, Project } from '@/document/schema';
@@ -61,9 +62,8 @@ export function swapPhotos(project: Project, first: PhotoFrame, second: PhotoFra
   return updateFrame(updateFrame(project, movePhoto(first, second)), movePhoto(second, first));
 }
 
-function setPhotoRect(project: Project, frame: PhotoFrame, { x, y, width, height }: Rect): Project {
-  const geometry = { x: x + width / 2, y: y + height / 2, width, height, rotation: 0 };
-  return updateFrame(project, refitCrop({ ...frame, ...geometry }));
+function setPhotoRect(project: Project, frame: PhotoFrame, rect: Rect): Project {
+  return updateFrame(project, refitCrop({ ...frame, ...convertToGeometry(rect) }));
 }
 
 export function fillSlide(project: Project, frame: PhotoFrame, slideIndex: number): Project {

@@ -1,8 +1,13 @@
-import { assertSlideIndex, clampFrameHorizontally, getSlideIndexAt } from '@/document/canvas';
+import {
+  assertSlideIndex,
+  clampFrameHorizontally,
+  getSlideIndexAt,
+  sortBySlide,
+} from '@/document/canvas';
 import { clampValue, EPSILON, getFrameBounds } from '@/document/geometry';
 import { MAX_SLIDE_COUNT, MIN_FRAME_SIZE, MIN_SLIDE_COUNT } from '@/document/limits';
 import { getPhotoFrames } from '@/document/photoFrame';
-import type { Frame, LayoutCell, PhotoFrame, Project } from '@/document/schema';
+import type { Frame, LayoutCell, Project } from '@/document/schema';
 import { refitCrop } from '@/document/subjectCrop';
 import { createRange } from '@/utils/createRange';
 import { moveItem } from '@/utils/moveItem';
@@ -59,9 +64,19 @@ function spansEverySlide(frame: Frame, slideCount: number): boolean {
   return bounds.x < 1 - EPSILON && bounds.x + bounds.width > slideCount - 1 + EPSILON;
 }
 
-/** True when the photo's layout depends on no slide but the one that holds it. */
-function hasSingleSlideCell({ layoutCell }: PhotoFrame): boolean {
-  return layoutCell !== undefined && layoutCell.firstSlideIndex === layoutCell.lastSlideIndex;
+/** True when a template lays out each photo on one slide, behind every other frame. */
+function hasIndependentSlides(project: Project): boolean {
+  return (
+    project.templateId !== null &&
+    getPhotoFrames(project).every((photo, index) => {
+      const slideIndex = getSlideIndexAt(project, photo.x);
+      return (
+        photo === project.frames[index] &&
+        photo.layoutCell?.firstSlideIndex === slideIndex &&
+        photo.layoutCell.lastSlideIndex === slideIndex
+      );
+    })
+  );
 }
 
 function shiftLayoutCell(cell: LayoutCell, offset: number): LayoutCell {
@@ -72,21 +87,6 @@ function shiftLayoutCell(cell: LayoutCell, offset: number): LayoutCell {
     firstSlideIndex: cell.firstSlideIndex + offset,
     lastSlideIndex: cell.lastSlideIndex + offset,
   };
-}
-
-function shiftFrame(frame: Frame, offset: number, slideCount: number): Frame {
-  const shifted = clampFrameHorizontally({ ...frame, x: frame.x + offset }, slideCount);
-  return shifted.kind === 'photo' && shifted.layoutCell
-    ? { ...shifted, layoutCell: shiftLayoutCell(shifted.layoutCell, offset) }
-    : shifted;
-}
-
-/** A template takes the photos in the order of `frames`. They must be its first items. */
-function sortPhotosBySlide(project: Project): Project {
-  const photos = getPhotoFrames(project).sort(
-    (first, second) => getSlideIndexAt(project, first.x) - getSlideIndexAt(project, second.x)
-  );
-  return { ...project, frames: [...photos, ...project.frames.slice(photos.length)] };
 }
 
 /**
@@ -100,19 +100,22 @@ export function moveSlide(project: Project, fromIndex: number, toIndex: number):
     return project;
   }
   const slideOrder = moveItem(createRange(project.slideCount), fromIndex, toIndex);
-  const frames = project.frames.map((frame) => {
+  const keepsTemplate = hasIndependentSlides(project);
+  const frames = project.frames.map((frame): Frame => {
     const slideIndex = getSlideIndexAt(project, frame.x);
     const offset = slideOrder.indexOf(slideIndex) - slideIndex;
-    return offset === 0 || spansEverySlide(frame, project.slideCount)
-      ? frame
-      : shiftFrame(frame, offset, project.slideCount);
+    if (offset === 0 || spansEverySlide(frame, project.slideCount)) {
+      return frame;
+    }
+    const moved = clampFrameHorizontally({ ...frame, x: frame.x + offset }, project.slideCount);
+    return keepsTemplate && moved.kind === 'photo' && moved.layoutCell
+      ? { ...moved, layoutCell: shiftLayoutCell(moved.layoutCell, offset) }
+      : moved;
   });
-  const keepsTemplate =
-    project.templateId !== null &&
-    getPhotoFrames(project).every(
-      (photo, index) => photo === project.frames[index] && hasSingleSlideCell(photo)
-    );
-  return keepsTemplate
-    ? sortPhotosBySlide({ ...project, frames })
-    : { ...project, frames, templateId: null };
+  if (!keepsTemplate) {
+    return { ...project, frames, templateId: null };
+  }
+  // A template takes the photos in the order of `frames`.
+  const photos = sortBySlide(project, getPhotoFrames({ frames }));
+  return { ...project, frames: [...photos, ...frames.slice(photos.length)] };
 }

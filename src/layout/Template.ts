@@ -26,7 +26,7 @@ export interface Cell {
 }
 
 /** Inclusive. It is empty when `maximum` is below `minimum`. */
-export interface SlideRange {
+export interface SlideCountRange {
   minimum: number;
   maximum: number;
 }
@@ -45,6 +45,6 @@ export interface Template {
   frameStyle?: Partial<FrameStyle>;
   /** Sets the slide count at which it is offered when it does not support the current one. */
   idealPhotosPerSlide: number;
-  getSlideRange(photoCount: number): SlideRange;
+  getSlideCountRange(photoCount: number): SlideCountRange;
   arrangePhotos(context: LayoutContext): Cell[];
 }

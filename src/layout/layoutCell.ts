@@ -1,10 +1,11 @@
+import { roundToPixel } from '@/document/canvas';
 import { getSlideHeight, SLIDE_WIDTH_PT, SLIDE_WIDTH_PX } from '@/document/formats';
-import { clampValue, EPSILON, type Rect } from '@/document/geometry';
+import { clampValue, convertToGeometry, EPSILON, type Rect } from '@/document/geometry';
 import type { LayoutCell, PhotoFrame, Project } from '@/document/schema';
 import { shrinkToContainBox } from '@/layout/faceFit';
 import { refitLayoutCrop } from '@/layout/layoutCrop';
 import { getFaceBounds } from '@/layout/layoutPhoto';
-import { convertToGeometry, insetRect } from '@/layout/rects';
+import { insetRect } from '@/layout/rects';
 import type { Cell, Template } from '@/layout/Template';
 
 // A frame stores its cell with the spacing and margin removed, so that either can change with no
@@ -80,13 +81,11 @@ function getCellRect(cell: LayoutCell, settings: CellSettings): Rect {
 
 /** Two antialiased edges that meet inside a pixel leave a line, so edges go on whole pixels. */
 function snapToPixels({ x, y, width, height }: Rect): Rect {
-  // EPSILON rounds both sides of a shared edge the same way when it lies on a half pixel.
-  const snapEdge = (edge: number): number => Math.round((edge + EPSILON) * SLIDE_WIDTH_PX);
   return {
-    x: snapEdge(x) / SLIDE_WIDTH_PX,
-    y: snapEdge(y) / SLIDE_WIDTH_PX,
-    width: (snapEdge(x + width) - snapEdge(x)) / SLIDE_WIDTH_PX,
-    height: (snapEdge(y + height) - snapEdge(y)) / SLIDE_WIDTH_PX,
+    x: roundToPixel(x) / SLIDE_WIDTH_PX,
+    y: roundToPixel(y) / SLIDE_WIDTH_PX,
+    width: (roundToPixel(x + width) - roundToPixel(x)) / SLIDE_WIDTH_PX,
+    height: (roundToPixel(y + height) - roundToPixel(y)) / SLIDE_WIDTH_PX,
   };
 }
 

@@ -1,6 +1,6 @@
 import {
   clampValue,
-  type FrameGeometry,
+  convertToGeometry,
   getFrameBounds,
   type Rect,
   type Size,
@@ -33,10 +33,6 @@ export function fitAspect(area: Rect, aspect: number, maxStretch: number): Rect 
     width: clampValue(area.height * target, minWidth, area.width),
     height: Math.min(area.width / target, area.height),
   });
-}
-
-export function convertToGeometry({ x, y, width, height }: Rect, rotation = 0): FrameGeometry {
-  return { x: x + width / 2, y: y + height / 2, width, height, rotation };
 }
 
 export function getCellBounds({ rect, rotation }: Cell): Rect {

@@ -1,4 +1,4 @@
-import { getSlideIndexAt } from '@/document/canvas';
+import { sortBySlide } from '@/document/canvas';
 import { getPhotoFrames } from '@/document/photoFrame';
 import type { PhotoFrame, Project } from '@/document/schema';
 
@@ -11,19 +11,15 @@ export function repeatFrame(frame: PhotoFrame, existingFrames: PhotoFrame[]): Ph
   return hasIdConflict ? repeatFrame(repeated, existingFrames) : repeated;
 }
 
-/** Returns the photos to lay out. A repeated frame counts only once its original is deleted. */
+/** Returns the photos to lay out. A photo's first repeat counts only if its original is gone. */
 export function getLayoutFrames(project: Project): PhotoFrame[] {
   const frames = getPhotoFrames(project);
   const originals = frames.filter(({ id }) => !id.endsWith(REPEAT_SUFFIX));
   const layoutFrames = frames.filter(
     (frame) =>
-      originals.includes(frame) || !originals.some(({ assetRef }) => assetRef === frame.assetRef)
+      originals.includes(frame) ||
+      frame === [...originals, ...frames].find(({ assetRef }) => assetRef === frame.assetRef)
   );
-  if (project.templateId !== null) {
-    return layoutFrames;
-  }
   // A manual edit, such as a slide reorder, changes x but not the order of `frames`.
-  return layoutFrames.sort(
-    (first, second) => getSlideIndexAt(project, first.x) - getSlideIndexAt(project, second.x)
-  );
+  return project.templateId === null ? sortBySlide(project, layoutFrames) : layoutFrames;
 }

@@ -18,7 +18,7 @@ export function supportsCounts(
   photoCount: number,
   slideCount: number
 ): boolean {
-  const { minimum, maximum } = template.getSlideRange(photoCount);
+  const { minimum, maximum } = template.getSlideCountRange(photoCount);
   return slideCount >= minimum && slideCount <= maximum;
 }
 
@@ -47,7 +47,7 @@ export function listTemplateChoices(photoCount: number, slideCount: number): Tem
     if (supportsCounts(template, photoCount, slideCount)) {
       return [{ template, slideCount }];
     }
-    const { minimum, maximum } = template.getSlideRange(photoCount);
+    const { minimum, maximum } = template.getSlideCountRange(photoCount);
     const idealCount = Math.round(photoCount / template.idealPhotosPerSlide);
     return maximum < minimum
       ? []

@@ -1,7 +1,7 @@
 import { BlurStyle, ClipOp, type SkCanvas, Skia, type SkRRect } from '@shopify/react-native-skia';
 import { getBorderInsets } from '@/document/border';
 import { SLIDE_WIDTH_PX } from '@/document/formats';
-import { type Rect, rotateVector } from '@/document/geometry';
+import { rotateVector } from '@/document/geometry';
 import type { PhotoFrame } from '@/document/schema';
 import { createPaint, createRoundedRect } from '@/rendering/drawing';
 import { expandRect } from '@/rendering/pixelGeometry';
@@ -47,7 +47,12 @@ export function getPhotoOpening(frame: PhotoFrame, outline: SkRRect): SkRRect {
   return createRoundedRect(expandRect(rect, -insetX, -insetY), Math.max(outline.rx - insetY, 0));
 }
 
-function drawSprocketHoles(canvas: SkCanvas, rect: Rect, bandHeight: number, color: string): void {
+function drawSprocketHoles(
+  canvas: SkCanvas,
+  { rect, rx }: SkRRect,
+  bandHeight: number,
+  color: string
+): void {
   'worklet';
   const [red, green, blue] = Skia.Color(color);
   const isLight = 0.299 * red + 0.587 * green + 0.114 * blue > 0.6;
@@ -61,7 +66,10 @@ function drawSprocketHoles(canvas: SkCanvas, rect: Rect, bandHeight: number, col
     const y = bandTop + (bandHeight - height) / 2;
     for (let index = 0; index < holeCount; index += 1) {
       const x = rect.x + ((index + 0.5) * rect.width) / holeCount - width / 2;
-      canvas.drawRRect(createRoundedRect({ x, y, width, height }, radius), paint);
+      const isInCorner = Math.min(x - rect.x, rect.x + rect.width - x - width) < rx;
+      if (!isInCorner) {
+        canvas.drawRRect(createRoundedRect({ x, y, width, height }, radius), paint);
+      }
     }
   }
   paint.dispose();
@@ -78,6 +86,6 @@ export function drawBorder(
   canvas.drawDRRect(outline, opening, paint);
   paint.dispose();
   if (frame.borderStyle === 'film') {
-    drawSprocketHoles(canvas, outline.rect, opening.rect.y - outline.rect.y, frame.borderColor);
+    drawSprocketHoles(canvas, outline, opening.rect.y - outline.rect.y, frame.borderColor);
   }
 }

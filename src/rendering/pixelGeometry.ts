@@ -1,5 +1,6 @@
 // Static and live frames share these worklets. Every result is in export pixels.
 
+import { roundToPixel } from '@/document/canvas';
 import { type CropGeometry, getDrawnPhotoSize } from '@/document/crop';
 import { SLIDE_WIDTH_PT, SLIDE_WIDTH_PX } from '@/document/formats';
 import { clampValue, EPSILON, type FrameGeometry, type Rect, type Size } from '@/document/geometry';
@@ -9,12 +10,6 @@ export const PIXELS_PER_POINT = SLIDE_WIDTH_PX / SLIDE_WIDTH_PT;
 /** A frame's position. Its content is drawn in local coordinates, whose origin is its center. */
 export interface Placement extends FrameGeometry {
   mirrored: boolean;
-}
-
-/** `EPSILON` rounds two computations of one half-pixel edge the same way. */
-function roundToPixel(slideWidths: number): number {
-  'worklet';
-  return Math.round((slideWidths + EPSILON) * SLIDE_WIDTH_PX);
 }
 
 /** Rounds the edges to whole pixels: two antialiased edges that meet inside one leave a line. */

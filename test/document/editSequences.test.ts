@@ -1,26 +1,40 @@
-import {
-  applyRandomEdit,
-  editSequenceArbitrary,
-  type RandomEdit,
-} from '@test/document/arbitraryEdits';
+import { applyRandomEdit, editSequenceArbitrary } from '@test/document/arbitraryEdits';
 import { createFakeServices } from '@test/fakes/FakeServices';
+import { buildLandscapes } from '@test/layout/layoutBuilders';
 import { createSampleProject } from '@test/sampleProject';
 import fc from 'fast-check';
 import { getCanvasSize } from '@/document/canvas';
 import { getVisibleBox } from '@/document/crop';
 import { getFrameBounds, intersectRects } from '@/document/geometry';
 import { getPhotoFrames } from '@/document/photoFrame';
-import { type Project, projectSchema } from '@/document/schema';
+import { projectSchema } from '@/document/schema';
+import { moveSlide } from '@/document/slideEdits';
+import { applyTemplate } from '@/layout/applyTemplate';
+import { TEMPLATES } from '@/layout/templates/templates';
 import { createSystems } from '@/systems/createSystems';
 import { createEditorDocument } from '@/systems/editorDocument';
 
 const OPTIONS = { seed: 20270109, numRuns: 150 };
 
-function applyEdits(edits: RandomEdit[]): Project {
-  return edits.reduce(applyRandomEdit, createSampleProject());
-}
+const LAID_OUT_PROJECTS = TEMPLATES.map((template) =>
+  applyTemplate(buildLandscapes(5), template, template.getSlideCountRange(5).maximum)
+);
 
-const projectArbitrary = editSequenceArbitrary.map(applyEdits);
+const projectArbitrary = fc
+  .tuple(
+    fc.oneof(fc.constant(createSampleProject()), fc.constantFrom(...LAID_OUT_PROJECTS)),
+    editSequenceArbitrary
+  )
+  .map(([project, edits]) => edits.reduce(applyRandomEdit, project));
+
+it.each(LAID_OUT_PROJECTS)(
+  'leaves $templateId valid when its first slide moves last',
+  (project) => {
+    const moved = moveSlide(project, 0, project.slideCount - 1);
+
+    expect(projectSchema.parse(moved)).toEqual(moved);
+  }
+);
 
 it('leaves a valid project', () => {
   const property = fc.property(projectArbitrary, (project) => {

@@ -80,7 +80,7 @@ describe('cropToSubject', () => {
     expect(faces.filter((face) => isCutByDivider(frame, face))).toEqual([]);
   });
 
-  it('leaves a face on a divider sooner than move it out of the frame', () => {
+  it('leaves a face on a divider rather than move it out of the frame', () => {
     const face = { x: 0.32, y: 0.2, w: 0.36, h: 0.7 };
 
     const frame = cropToSubject(createFrame([face], { x: 1 }));

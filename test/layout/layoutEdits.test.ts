@@ -37,7 +37,7 @@ function getLargestMove(previous: Project, next: Project): number {
 }
 
 describe('moveSlide', () => {
-  it('leaves a wall whose margin sets the same frames as before the move', () => {
+  it('gives the same frames whether the margin is set before or after the move', () => {
     const project = buildLandscapes(9);
     const expected = moveSlide(setMargin(project, 20), 2, 0);
 
@@ -58,6 +58,15 @@ describe('applyTemplate', () => {
     const project = applyTemplate(buildLandscapes(3), scrapbook, 2);
 
     expect(getFrameIds(project)).toEqual(['photo-1', 'photo-2', 'photo-3']);
+  });
+
+  it('repeats a panorama once after its wide frame is deleted', () => {
+    const project = applyTemplate(buildLandscapes(1), panorama, 3);
+    const withoutWideFrame = deleteFrame(project, project.frames[0]);
+
+    const result = applyTemplate(applyTemplate(withoutWideFrame, panorama, 3), panorama, 4);
+
+    expect(result.frames).toHaveLength(2);
   });
 
   it('keeps the order of reordered slides', () => {

@@ -91,7 +91,7 @@ describe.each(TEMPLATES)('$label', (template) => {
 
   it('leaves no slide empty at its largest slide counts, with faceless photos', () => {
     const sparseProjects = COUNT_COMBINATIONS.filter(
-      ({ photoCount, slideCount }) => slideCount === template.getSlideRange(photoCount).maximum
+      ({ photoCount, slideCount }) => slideCount === template.getSlideCountRange(photoCount).maximum
     ).map(({ photoCount, slideCount }) =>
       applyTemplate(buildLandscapes(photoCount), template, slideCount)
     );

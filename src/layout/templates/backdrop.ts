@@ -77,7 +77,7 @@ export const backdrop: Template = {
   marginScope: 'slide',
   frameStyle: { borderWidth: 4, shadowIntensity: 45 },
   idealPhotosPerSlide: 1.5,
-  getSlideRange: (photoCount) => ({
+  getSlideCountRange: (photoCount) => ({
     minimum: Math.ceil(photoCount / 3),
     maximum: photoCount === 1 ? 0 : photoCount + 1,
   }),

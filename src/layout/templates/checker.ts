@@ -33,7 +33,7 @@ export const checker: Template = {
   margin: 0,
   marginScope: 'canvas',
   idealPhotosPerSlide: 1.5,
-  getSlideRange: (photoCount) => ({
+  getSlideCountRange: (photoCount) => ({
     minimum: Math.ceil(photoCount / 2),
     maximum: photoCount === 1 ? 0 : photoCount,
   }),

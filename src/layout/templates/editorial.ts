@@ -4,7 +4,7 @@ import { listPatternBlocks, type Pattern } from '@/layout/blocks/patternBlocks';
 import type { LayoutPhoto } from '@/layout/layoutPhoto';
 import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
 import { listFlowEdges } from '@/layout/search/edges';
-import { getStandardSlideRange } from '@/layout/slideRange';
+import { getStandardSlideCountRange } from '@/layout/slideCountRange';
 import type { LayoutContext, Template } from '@/layout/Template';
 
 // biome-ignore format: one pattern a line
@@ -47,8 +47,8 @@ export const editorial: Template = {
   margin: 30,
   marginScope: 'canvas',
   idealPhotosPerSlide: 1.5,
-  getSlideRange: (photoCount) => ({
-    ...getStandardSlideRange(photoCount),
+  getSlideCountRange: (photoCount) => ({
+    ...getStandardSlideCountRange(photoCount),
     minimum: Math.max(Math.ceil(photoCount / 3), 2),
   }),
   arrangePhotos(context) {

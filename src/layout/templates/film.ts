@@ -1,6 +1,6 @@
 import { clampValue } from '@/document/geometry';
 import { INKS } from '@/document/inks';
-import { getStandardSlideRange } from '@/layout/slideRange';
+import { getStandardSlideCountRange } from '@/layout/slideCountRange';
 import type { Template } from '@/layout/Template';
 import { strip } from '@/layout/templates/strip';
 import { createRange } from '@/utils/createRange';
@@ -24,7 +24,7 @@ export const film: Template = {
   marginScope: 'canvas',
   frameStyle: { borderStyle: 'film', borderWidth: 18, borderColor: INKS.black.color },
   idealPhotosPerSlide: 2,
-  getSlideRange: getStandardSlideRange,
+  getSlideCountRange: getStandardSlideCountRange,
   arrangePhotos(context) {
     const { photos, slideCount, slideHeight } = context;
     const freeHeight = slideHeight - 2 * MIN_OUTER_GAP;

@@ -1,7 +1,7 @@
 import { listSlideBlocks } from '@/layout/blocks/tilingBlocks';
 import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
 import { listSlideEdges } from '@/layout/search/edges';
-import { getStandardSlideRange } from '@/layout/slideRange';
+import { getStandardSlideCountRange } from '@/layout/slideCountRange';
 import type { Template } from '@/layout/Template';
 
 const MAX_STRETCH = 1.15;
@@ -16,7 +16,7 @@ export const gallery: Template = {
   marginScope: 'slide',
   frameStyle: { borderWidth: 10, shadowIntensity: 30 },
   idealPhotosPerSlide: 2,
-  getSlideRange: getStandardSlideRange,
+  getSlideCountRange: getStandardSlideCountRange,
   arrangePhotos: (context) =>
     arrangeBlocks(context, {
       listEdges: listSlideEdges,

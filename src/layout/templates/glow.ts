@@ -1,7 +1,7 @@
 import { listPatternBlocks, type Pattern } from '@/layout/blocks/patternBlocks';
 import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
 import { listFlowEdges } from '@/layout/search/edges';
-import { getStandardSlideRange } from '@/layout/slideRange';
+import { getStandardSlideCountRange } from '@/layout/slideCountRange';
 import type { Template } from '@/layout/Template';
 
 // biome-ignore format: one pattern a line
@@ -25,7 +25,7 @@ export const glow: Template = {
   marginScope: 'canvas',
   frameStyle: { borderWidth: 1, cornerRadius: 16, shadowIntensity: 60 },
   idealPhotosPerSlide: 1.5,
-  getSlideRange: getStandardSlideRange,
+  getSlideCountRange: getStandardSlideCountRange,
   arrangePhotos(context) {
     const options = { padding: context.spacing / 2, maxStretch: Number.POSITIVE_INFINITY };
     return arrangeBlocks(context, {

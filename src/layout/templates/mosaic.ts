@@ -1,7 +1,7 @@
 import { listTilingBlocks } from '@/layout/blocks/tilingBlocks';
 import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
 import { listFlowEdges } from '@/layout/search/edges';
-import { getStandardSlideRange } from '@/layout/slideRange';
+import { getStandardSlideCountRange } from '@/layout/slideCountRange';
 import type { Template } from '@/layout/Template';
 
 /** Large and small tiles that fill the canvas and flow across the dividers. */
@@ -13,8 +13,8 @@ export const mosaic: Template = {
   margin: 0,
   marginScope: 'canvas',
   idealPhotosPerSlide: 2,
-  getSlideRange: (photoCount) => ({
-    ...getStandardSlideRange(photoCount),
+  getSlideCountRange: (photoCount) => ({
+    ...getStandardSlideCountRange(photoCount),
     maximum: photoCount - 1,
   }),
   arrangePhotos: (context) =>

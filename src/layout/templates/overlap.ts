@@ -29,7 +29,7 @@ export const overlap: Template = {
   // A border in the background's color cuts each photo out of the one below.
   frameStyle: { borderWidth: 6, borderColor: INKS.sage.color },
   idealPhotosPerSlide: 1.5,
-  getSlideRange: (photoCount) => ({
+  getSlideCountRange: (photoCount) => ({
     minimum: Math.ceil(photoCount / 2),
     maximum: photoCount === 1 ? 0 : photoCount + 1,
   }),

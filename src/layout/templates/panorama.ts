@@ -6,7 +6,7 @@ import { createLayoutPhoto, type LayoutPhoto } from '@/layout/layoutPhoto';
 import { repeatFrame } from '@/layout/repeatedFrame';
 import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
 import { listSlideEdges } from '@/layout/search/edges';
-import { getStandardSlideRange } from '@/layout/slideRange';
+import { getStandardSlideCountRange } from '@/layout/slideCountRange';
 import type { Cell, LayoutContext, Template } from '@/layout/Template';
 
 const MIN_PANORAMA_SLIDE_COUNT = 2;
@@ -25,7 +25,7 @@ function countFullViews(photoCount: number): number {
 }
 
 function getMinOtherSlideCount(photoCount: number): number {
-  return getStandardSlideRange(photoCount - 1).minimum + countFullViews(photoCount);
+  return getStandardSlideCountRange(photoCount - 1).minimum + countFullViews(photoCount);
 }
 
 /** Arranges `photos`, uncropped, on the slides between `left` and `right`. */
@@ -54,7 +54,7 @@ export const panorama: Template = {
   margin: 16,
   marginScope: 'slide',
   idealPhotosPerSlide: 1.4,
-  getSlideRange: (photoCount) => ({
+  getSlideCountRange: (photoCount) => ({
     minimum: MIN_PANORAMA_SLIDE_COUNT + getMinOtherSlideCount(photoCount),
     maximum: MAX_PANORAMA_SLIDE_COUNT + photoCount,
   }),

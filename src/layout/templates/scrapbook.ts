@@ -2,7 +2,7 @@ import { listPatternBlocks, type Pattern } from '@/layout/blocks/patternBlocks';
 import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
 import { listFlowEdges } from '@/layout/search/edges';
 import { getNoise } from '@/layout/search/noise';
-import { getStandardSlideRange } from '@/layout/slideRange';
+import { getStandardSlideCountRange } from '@/layout/slideCountRange';
 import type { Cell, Template } from '@/layout/Template';
 
 // biome-ignore format: one pattern a line
@@ -42,7 +42,7 @@ export const scrapbook: Template = {
   marginScope: 'canvas',
   frameStyle: { borderWidth: 7, shadowIntensity: 45 },
   idealPhotosPerSlide: 2,
-  getSlideRange: getStandardSlideRange,
+  getSlideCountRange: getStandardSlideCountRange,
   arrangePhotos: (context) =>
     arrangeBlocks(context, {
       listEdges: listFlowEdges,

@@ -1,7 +1,7 @@
 import { listSlideBlocks } from '@/layout/blocks/tilingBlocks';
 import { arrangeBlocks } from '@/layout/search/arrangeBlocks';
 import { listSlideEdges } from '@/layout/search/edges';
-import { getStandardSlideRange } from '@/layout/slideRange';
+import { getStandardSlideCountRange } from '@/layout/slideCountRange';
 import type { Template } from '@/layout/Template';
 
 /** One uncropped photo a slide, on white. The widest photos take any extra slides. */
@@ -13,7 +13,10 @@ export const solo: Template = {
   margin: 20,
   marginScope: 'slide',
   idealPhotosPerSlide: 1,
-  getSlideRange: (photoCount) => ({ ...getStandardSlideRange(photoCount), minimum: photoCount }),
+  getSlideCountRange: (photoCount) => ({
+    ...getStandardSlideCountRange(photoCount),
+    minimum: photoCount,
+  }),
   arrangePhotos: (context) =>
     arrangeBlocks(context, {
       listEdges: listSlideEdges,

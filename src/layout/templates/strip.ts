@@ -13,7 +13,10 @@ export const strip: Template = {
   margin: 0,
   marginScope: 'canvas',
   idealPhotosPerSlide: 0.85,
-  getSlideRange: (photoCount) => ({ minimum: Math.ceil(photoCount / 2), maximum: MAX_SLIDE_COUNT }),
+  getSlideCountRange: (photoCount) => ({
+    minimum: Math.ceil(photoCount / 2),
+    maximum: MAX_SLIDE_COUNT,
+  }),
   arrangePhotos: (context) =>
     arrangeBlocks(context, {
       listEdges: listFlowEdges,

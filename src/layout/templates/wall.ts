@@ -12,7 +12,7 @@ export const wall: Template = {
   margin: 4,
   marginScope: 'slide',
   idealPhotosPerSlide: 3,
-  getSlideRange: (photoCount) => ({ minimum: 1, maximum: photoCount - 1 }),
+  getSlideCountRange: (photoCount) => ({ minimum: 1, maximum: photoCount - 1 }),
   arrangePhotos: (context) =>
     arrangeBlocks(context, {
       listEdges: listSlideEdges,

@@ -22,8 +22,7 @@ export const LiveImageNode = memo(function LiveImageNode({
 }: LiveImageNodeProps): ReactNode {
   const picture = useDerivedValue(() => {
     const latest = liveFrame?.get();
-    // The shared value can hold another frame while the selection changes.
-    const current = latest?.id === frame.id && latest.kind !== 'text' ? latest : frame;
+    const current = latest && latest.kind !== 'text' ? latest : frame;
     const adjustment = liveAdjustment?.get();
     const isAdjusted = adjustment && (adjustment.frameId ?? frame.id) === frame.id;
     const adjusted = isAdjusted ? { ...current, ...adjustment.values } : current;

@@ -13,10 +13,7 @@ interface LiveTextNodeProps {
 }
 
 export function LiveTextNode({ frame, fonts, liveFrame }: LiveTextNodeProps): ReactNode {
-  const transform = useDerivedValue(() => {
-    const latest = liveFrame.get();
-    return getTextTransform(latest.id === frame.id ? latest : frame);
-  });
+  const transform = useDerivedValue(() => getTextTransform(liveFrame.get()));
   return (
     <Group transform={transform}>
       <TextNode frame={frame} fonts={fonts} liveFrame={liveFrame} />

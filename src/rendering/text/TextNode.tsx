@@ -16,7 +16,7 @@ interface TextNodeProps {
 export function TextNode({ frame, fonts, liveFrame }: TextNodeProps): ReactNode {
   const currentFrame = useDerivedValue(() => {
     const latest = liveFrame.get();
-    return latest.id === frame.id && latest.kind === 'text' ? latest : frame;
+    return latest.kind === 'text' ? latest : frame;
   });
   // A derived number notifies only when it changes, so moving and rotating record no picture.
   const width = useDerivedValue(() => currentFrame.get().width);
