@@ -22,6 +22,7 @@ export interface SaveSession {
   state$: ObservablePrimitive<SaveState>;
   /** Starts encoding the unlocked slides, so that saving them only has to write the files. */
   prepareSlides(): void;
+  discardPreparedSlides(): void;
   /** Skips slides that are locked or already saved, and does nothing while a save is running. */
   saveSlides(slideIndexes: number[]): Promise<void>;
   /** Stops after the slide that is being written, and discards prepared slides. */
@@ -119,11 +120,15 @@ export function createSaveSession(
     }
   }
 
-  function cancelSave(): void {
-    controller.abort();
+  function discardPreparedSlides(): void {
     void preparedEncoding?.stopEncoding();
     preparedEncoding = null;
   }
 
-  return { state$, prepareSlides, saveSlides, cancelSave };
+  function cancelSave(): void {
+    controller.abort();
+    discardPreparedSlides();
+  }
+
+  return { state$, prepareSlides, discardPreparedSlides, saveSlides, cancelSave };
 }

@@ -24,6 +24,7 @@ export function startSlideEncoding(
 ): SlideEncoding {
   const rendererPromise = createSlideRenderer(systems, document, slideIndexes);
   const jpegPromises: Promise<Uint8Array>[] = [];
+  let hasStarted = false;
   let isStopped = false;
   let hasFailed = false;
 
@@ -32,6 +33,7 @@ export function startSlideEncoding(
     if (isStopped) {
       throw new Error(`encoding stopped before slideIndex ${slideIndex}`);
     }
+    hasStarted = true;
     return encodeJpeg(await renderer.renderSlide(slideIndex), JPEG_QUALITY);
   }
 
@@ -44,10 +46,10 @@ export function startSlideEncoding(
   }
 
   for (const slideIndex of slideIndexes) {
-    const previousSlide = jpegPromises.at(-1)?.then(yieldToEventLoop) ?? Promise.resolve();
-    jpegPromises.push(previousSlide.then(() => encodeSlide(slideIndex)));
+    const previousSlidePromise = jpegPromises.at(-1)?.then(yieldToEventLoop) ?? Promise.resolve();
+    jpegPromises.push(previousSlidePromise.then(() => encodeSlide(slideIndex)));
   }
-  const release = releaseBitmapsWhenSettled();
+  const releasePromise = releaseBitmapsWhenSettled();
 
   return {
     document,
@@ -56,7 +58,8 @@ export function startSlideEncoding(
     hasFailed: () => hasFailed,
     stopEncoding() {
       isStopped = true;
-      return release;
+      // Before the first slide nothing is held, and reading headers can take a download's time.
+      return hasStarted ? releasePromise : Promise.resolve();
     },
   };
 }

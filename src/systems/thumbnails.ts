@@ -2,11 +2,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { fromByteArray } from 'base64-js';
 import pLimit from 'p-limit';
 import { encodeJpeg } from '@/rendering/encodeJpeg';
-import { getMeanColor } from '@/rendering/getMeanColor';
-import { createSceneView, renderSceneImage, type SceneView } from '@/rendering/renderSceneImage';
-import type { SceneDocument } from '@/rendering/sceneTypes';
+import { renderSceneImage, type SceneView } from '@/rendering/renderSceneImage';
 import { getBitmapRequests } from '@/rendering/screenBitmaps';
-import { getSingleSlideRange } from '@/rendering/slideRange';
 import type { BitmapCache } from '@/systems/bitmapCache';
 import type { BitmapSnapshot } from '@/systems/bitmapSnapshot';
 import type { FontStore } from '@/systems/fonts';
@@ -14,8 +11,12 @@ import { loadDocumentFonts } from '@/systems/loadDocumentFonts';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 const JPEG_QUALITY = 90;
-const SAMPLE_WIDTH_PX = 20;
 const MAX_CACHED_CHARACTER_COUNT = 8_000_000;
+
+interface RenderedImage {
+  image: SkImage;
+  hasPlaceholder: boolean;
+}
 
 interface Thumbnail {
   jpegBytes: Uint8Array;
@@ -24,8 +25,8 @@ interface Thumbnail {
 
 export interface ThumbnailStore {
   renderThumbnail(view: SceneView, fonts: FontStore): Promise<Thumbnail>;
-  /** Returns the mean color of a slide's middle, where new text lands. */
-  sampleCenterColor(document: SceneDocument, slideIndex: number, fonts: FontStore): Promise<string>;
+  /** Draws from the screen's bitmaps. The caller disposes the image. */
+  renderImage(view: SceneView, fonts: FontStore): Promise<RenderedImage>;
   getCachedUri(view: SceneView): string | undefined;
   /** Queues a render. Resolves with a data URI, or undefined if aborted before it starts. */
   loadUri(view: SceneView, fonts: FontStore, signal: AbortSignal): Promise<string | undefined>;
@@ -40,11 +41,7 @@ export function createThumbnailStore({
   const cachedUris = new Map<string, string>();
   const limitRender = pLimit(1);
 
-  /** The caller disposes the image. */
-  async function renderImage(
-    view: SceneView,
-    fontStore: FontStore
-  ): Promise<{ image: SkImage; hasPlaceholder: boolean }> {
+  async function renderImage(view: SceneView, fontStore: FontStore): Promise<RenderedImage> {
     const { document, range, widthPx } = view;
     const fonts = await loadDocumentFonts(fontStore, document);
     const pixelsPerSlide = widthPx / (range.endIndex - range.startIndex + 1);
@@ -99,16 +96,7 @@ export function createThumbnailStore({
 
   return {
     renderThumbnail,
-    async sampleCenterColor(document, slideIndex, fonts) {
-      const view = createSceneView(document, getSingleSlideRange(slideIndex), SAMPLE_WIDTH_PX);
-      const { image } = await renderImage(view, fonts);
-      const y = Math.floor(image.height() / 2) - 1;
-      try {
-        return getMeanColor(image, { x: 3, y, width: SAMPLE_WIDTH_PX - 6, height: 3 });
-      } finally {
-        image.dispose();
-      }
-    },
+    renderImage,
     getCachedUri,
     loadUri: async (view, fonts, signal) =>
       getCachedUri(view) ??

@@ -90,21 +90,21 @@ it('deletes no file while a value cannot be read', async () => {
 });
 
 it('finds a project’s shared photo after the storage root has changed', async () => {
-  const oldDisk = createMemoryBlobStore('file:///old-container/');
-  const newDisk = createMemoryBlobStore('file:///new-container/');
-  const services = createFakeServices(oldDisk);
+  const oldBlobStore = createMemoryBlobStore('file:///old-container/');
+  const newBlobStore = createMemoryBlobStore('file:///new-container/');
+  const services = createFakeServices(oldBlobStore);
   const systems = await launchSystems(services);
   await services.shareReceiver.sharePhotos([readSamplePhoto('travel-bridge.jpg')]);
   await systems.shares.importShare();
   const frames = getShelfPaths(systems).map((assetRef) => createPhotoFrame({ assetRef }));
   await systems.projects.saveProject(createProject({ frames }));
 
-  for (const key of oldDisk.getKeys()) {
-    await newDisk.writeBlob(key, await oldDisk.readUri(oldDisk.getUri(key)));
+  for (const key of oldBlobStore.getKeys()) {
+    await newBlobStore.writeBlob(key, await oldBlobStore.readUri(oldBlobStore.getUri(key)));
   }
   const { keyValueStorage } = services;
   const { photos, projects } = await launchSystems({
-    ...createFakeServices(newDisk),
+    ...createFakeServices(newBlobStore),
     keyValueStorage,
   });
 

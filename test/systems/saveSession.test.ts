@@ -135,8 +135,12 @@ describe('with prepared slides', () => {
     expect(decodeRegion).toHaveBeenCalledTimes(1);
   });
 
-  it('writes none before the request', async () => {
-    expect(await getSavedSlideNumbers()).toEqual([]);
+  it('decodes again once they are discarded', async () => {
+    session.discardPreparedSlides();
+
+    await session.saveSlides([0, 1, 2]);
+
+    expect(decodeRegion).toHaveBeenCalledTimes(2);
   });
 
   it('writes only the requested ones', async () => {

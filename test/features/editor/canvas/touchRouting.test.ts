@@ -69,14 +69,14 @@ it('keeps the rotate handle in view on a frame that fills the view', () => {
 });
 
 describe('hasNewSnap', () => {
-  const free: GestureFeedback = { kind: 'move', guides: [], angle: null };
-  const snapped: GestureFeedback = { ...free, guides: [{ axis: 'x', position: 1 }] };
+  const unsnapped: GestureFeedback = { kind: 'move', guides: [], angle: null };
+  const snapped: GestureFeedback = { ...unsnapped, guides: [{ axis: 'x', position: 1 }] };
 
   it.each([
-    ['reaching a guide', true, free, snapped],
+    ['reaching a guide', true, unsnapped, snapped],
     ['staying on a guide', false, snapped, snapped],
-    ['reaching 45°', true, { ...free, angle: 38 }, { ...free, angle: 45 }],
-    ['turning between steps', false, { ...free, angle: 20 }, { ...free, angle: 21 }],
+    ['reaching 45°', true, { ...unsnapped, angle: 38 }, { ...unsnapped, angle: 45 }],
+    ['turning between steps', false, { ...unsnapped, angle: 20 }, { ...unsnapped, angle: 21 }],
   ])('for %s is %s', (_title, expected, previous, next) => {
     expect(hasNewSnap(previous, next)).toBe(expected);
   });

@@ -162,7 +162,7 @@ describe('Background search', () => {
     expect(await screen.findByRole('radio', { name: 'Green tile', checked: true })).toBeTruthy();
   });
 
-  it('discards a download that a later choice overtakes', async () => {
+  it('discards a download that a later choice supersedes', async () => {
     await openBackgroundResults();
     const completeDownload = suspendNextDownload();
     await pressByRole('radio', 'Green tile');

@@ -127,7 +127,7 @@ export function movePointers(options: CanvasGestureOptions, points: Point[]): vo
 /** A pan with no pointer down, and so no session, is a trackpad's scroll. */
 export function scrollWithTrackpad(options: CanvasGestureOptions, change: Point): void {
   'worklet';
-  if (!options.session.get()) {
+  if (!options.session.get() && options.mode !== 'crop') {
     const start = options.viewport.get();
     options.motion.set('held');
     options.viewport.set(clampViewport({ ...start, ...addVectors(start, change) }, options.layout));

@@ -11,6 +11,7 @@ import { playSuccessHaptic } from '@/utils/haptics';
 /** Saves slides and announces the result. Closing the sheet cancels a running save. */
 export function useSaveSession(): [SaveState, SaveSession['saveSlides']] {
   const systems = useSystems();
+  const { photoLibrary } = systems.services;
   const editor = useEditor();
   const [session] = useState(() => createSaveSession(systems, editor));
 
@@ -19,8 +20,14 @@ export function useSaveSession(): [SaveState, SaveSession['saveSlides']] {
   // Encoding blocks JavaScript, so the sheet's animation and first thumbnails come before it.
   useEffect(() => {
     const timer = setTimeout(session.prepareSlides, SETTLE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [session]);
+    // The user can edit or delete a photo in another app meanwhile.
+    const removeListener = photoLibrary.addChangeListener(session.discardPreparedSlides);
+    return () => {
+      clearTimeout(timer);
+      removeListener();
+      session.discardPreparedSlides();
+    };
+  }, [photoLibrary, session]);
 
   async function saveSlides(slideIndexes: number[]): Promise<void> {
     await session.saveSlides(slideIndexes);

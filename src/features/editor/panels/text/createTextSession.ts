@@ -13,10 +13,15 @@ import {
   putTextFrame,
   type TextStyle,
 } from '@/document/textEdits';
-import { chooseAutomaticInk, ensureLegibleStyle } from '@/features/editor/panels/text/textContrast';
+import {
+  chooseContrastingStyle,
+  ensureLegibleStyle,
+  getPlainColorAt,
+} from '@/features/editor/panels/text/textContrast';
 import { reflowText } from '@/rendering/text/reflowText';
 import type { Systems } from '@/systems/createSystems';
 import type { Editor } from '@/systems/editor';
+import { sampleCenterColor } from '@/systems/sampleCenterColor';
 import { createId } from '@/utils/createId';
 import { runBestEffort } from '@/utils/runBestEffort';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
@@ -57,7 +62,7 @@ export function createTextSession(
   /** The frame before a drag of the size slider. Reflowing from it makes the drag reversible. */
   let resizeOrigin: TextFrame | null = null;
   let isTyping = false;
-  let isInkAutomatic = isBlankText(frame$.peek().text);
+  let isColorAutomatic = isBlankText(frame$.peek().text);
 
   function editFrame(frame: TextFrame, changes: Partial<TextFrame>): TextFrame {
     const sceneFonts = fonts.sceneFonts$.peek();
@@ -84,20 +89,20 @@ export function createTextSession(
     });
   }
 
-  async function adaptInkToSlide(): Promise<void> {
+  async function adaptColorToImage(): Promise<void> {
     const { id, x } = frame$.peek();
     await yieldToEventLoop();
     const project = editor.project$.peek();
-    const color = await images.thumbnails.sampleCenterColor(project, Math.floor(x), fonts);
+    const color = await sampleCenterColor({ fonts, images }, project, Math.floor(x));
     const frame = frame$.peek();
-    const ink = chooseAutomaticInk(frame, color);
-    if (ink && isInkAutomatic && frame.id === id) {
-      previewChanges(frame, ink);
+    const styleChanges = chooseContrastingStyle(frame, color);
+    if (styleChanges && isColorAutomatic && frame.id === id) {
+      previewChanges(frame, styleChanges);
     }
   }
 
   function previewStyle(style: Partial<TextStyle>): void {
-    isInkAutomatic = false;
+    isColorAutomatic = false;
     if (isTyping) {
       editor.commitPreview();
       isTyping = false;
@@ -141,13 +146,13 @@ export function createTextSession(
     startSession() {
       editor.selectFrame(findFrame(editor.project$.peek(), frame$.peek().id)?.id ?? null);
       const stopObserving = observe(followSelection);
-      if (isInkAutomatic) {
-        void runBestEffort('adapt the ink to the slide', adaptInkToSlide);
+      if (isColorAutomatic && !getPlainColorAt(editor.project$.peek(), frame$.peek())) {
+        void runBestEffort('adapt the text color to the image', adaptColorToImage);
       }
       // The panel stays mounted while it closes, so the session ends before the unmount.
       const stopListening = editor.activePanel$.onChange(stopSession);
       function stopSession(): void {
-        isInkAutomatic = false;
+        isColorAutomatic = false;
         stopObserving();
         stopListening();
         editor.placeholderFrame$.set(null);

@@ -10,7 +10,7 @@ import type { TextStyle } from '@/document/textEdits';
 /** Below this contrast ratio, two colors are hard to tell apart even in large text. */
 const MIN_CONTRAST_RATIO = 2;
 /** A shadow does not help dark text. */
-const MIN_DARK_INK_CONTRAST_RATIO = 4.5;
+const MIN_DARK_TEXT_CONTRAST_RATIO = 4.5;
 
 function hasOwnContrast(style: TextStyle): boolean {
   return style.outlineWidth > 0 || style.backingColor !== null;
@@ -24,19 +24,27 @@ export function ensureContrast(color: string, adjacentColor: string): string {
   return colorKit.isDark(adjacentColor) ? INKS.white.color : INKS.espresso.color;
 }
 
+/** Returns null on a photo or a background image. */
+export function getPlainColorAt(project: Project, point: Point): string | null {
+  const isOnPhoto = getPhotoFrames(project).some((photo) => containsPoint(photo, point, 0));
+  return isOnPhoto ? null : getPlainColor(project.background);
+}
+
 /** Recolors `style` if new text at `center` would be invisible on a plain background. */
 export function ensureLegibleStyle(style: TextStyle, project: Project, center: Point): TextStyle {
-  const backgroundColor = getPlainColor(project.background);
-  const isOnPhoto = getPhotoFrames(project).some((photo) => containsPoint(photo, center, 0));
-  if (hasOwnContrast(style) || !backgroundColor || isOnPhoto) {
+  const backgroundColor = getPlainColorAt(project, center);
+  if (hasOwnContrast(style) || !backgroundColor) {
     return style;
   }
   const color = ensureContrast(style.color, backgroundColor);
   return color === style.color ? style : { ...style, color, hasShadow: false };
 }
 
-/** Switches between the two automatic inks when `style` is hard to read on a photo or texture. */
-export function chooseAutomaticInk(style: TextStyle, meanColor: string): Partial<TextStyle> | null {
+/** Switches between white and dark text when `style` is hard to read on a photo or texture. */
+export function chooseContrastingStyle(
+  style: TextStyle,
+  meanColor: string
+): Partial<TextStyle> | null {
   const contrastRatio = colorKit.contrastRatio(style.color, meanColor);
   if (hasOwnContrast(style)) {
     return null;
@@ -44,7 +52,7 @@ export function chooseAutomaticInk(style: TextStyle, meanColor: string): Partial
   if (style.color === INKS.white.color && contrastRatio < MIN_CONTRAST_RATIO) {
     return { color: INKS.espresso.color, hasShadow: false };
   }
-  if (style.color === INKS.espresso.color && contrastRatio < MIN_DARK_INK_CONTRAST_RATIO) {
+  if (style.color === INKS.espresso.color && contrastRatio < MIN_DARK_TEXT_CONTRAST_RATIO) {
     return { color: INKS.white.color, hasShadow: true };
   }
   return null;
