@@ -1,9 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenTitle } from '@/components/ScreenTitle';
+import { TitledScreen } from '@/components/TitledScreen';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 interface FormScreenProps {
@@ -27,8 +26,7 @@ export function FormScreen({
   // `automaticallyAdjustKeyboardInsets` is iOS only. Android shows the focused field on a resize.
   const keyboardInset = Platform.OS === 'android' ? keyboardHeight : 0;
   return (
-    <Screen>
-      <ScreenHeader trailing={headerAction} />
+    <TitledScreen title={title} headerAction={headerAction}>
       <ScrollView
         ref={scrollRef}
         style={{ marginBottom: keyboardInset }}
@@ -43,6 +41,6 @@ export function FormScreen({
           <View className="gap-5">{children}</View>
         </View>
       </ScrollView>
-    </Screen>
+    </TitledScreen>
   );
 }

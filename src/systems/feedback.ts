@@ -48,6 +48,8 @@ type Overlay =
 
 export interface FeedbackStore {
   toast$: ObservablePrimitive<ToastRequest | null>;
+  /** A phone shows toasts this far above its bottom edge or, for null, below the header. */
+  toastInset$: ObservablePrimitive<{ bottom: number } | null>;
   overlay$: ObservablePrimitive<Overlay | null>;
   showToast(request: ToastRequest): void;
   dismissToast(): void;
@@ -75,6 +77,7 @@ export function createFeedbackStore(): FeedbackStore {
 
   return {
     toast$,
+    toastInset$: observablePrimitive<{ bottom: number } | null>(null),
     overlay$,
     showToast: (request) => toast$.set(request),
     dismissToast: () => toast$.set(null),

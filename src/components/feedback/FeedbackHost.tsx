@@ -7,6 +7,7 @@ import { Menu } from '@/components/feedback/Menu';
 import { Prompt } from '@/components/feedback/Prompt';
 import { Toast } from '@/components/feedback/Toast';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useSystems } from '@/hooks/useSystems';
 
 /** Draws the feedback store's dialog, menu and toast over `children`. */
@@ -14,6 +15,7 @@ export function FeedbackHost({ children }: { children: ReactNode }): ReactNode {
   const { overlay$, toast$, closeOverlay, dismissToast } = useSystems().feedback;
   const overlay = useValue(overlay$);
   const toast = useValue(toast$);
+  const keyboardHeight = useKeyboardHeight();
   const cancelOverlay = (): void => closeOverlay(null);
   useBackHandler(overlay !== null, cancelOverlay);
 
@@ -37,7 +39,7 @@ export function FeedbackHost({ children }: { children: ReactNode }): ReactNode {
           {overlay.kind === 'menu' && <Menu request={overlay.request} onClose={cancelOverlay} />}
         </View>
       )}
-      {toast && <Toast request={toast} onDismiss={dismissToast} />}
+      {toast && <Toast request={toast} keyboardHeight={keyboardHeight} onDismiss={dismissToast} />}
     </>
   );
 }

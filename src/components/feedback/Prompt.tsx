@@ -30,7 +30,7 @@ export function Prompt({ request, onClose }: PromptProps): ReactNode {
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"
-        className="my-2"
+        className="my-1"
         onChangeText={setText}
         onSubmitEditing={submitText}
       />

@@ -1,18 +1,19 @@
+import { useValue } from '@legendapp/state/react';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { MotionView } from '@/components/MotionView';
 import { Text } from '@/components/Text';
+import { useSystems } from '@/hooks/useSystems';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { ToastRequest } from '@/systems/feedback';
 import { HEADER_HEIGHT } from '@/theme/dimensions';
 import { FLOATING_SHADOW } from '@/theme/shadows';
-import { mergeClassNames } from '@/utils/mergeClassNames';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
@@ -25,14 +26,30 @@ const TONE_ICONS = {
 
 interface ToastProps {
   request: ToastRequest;
+  keyboardHeight: number;
   onDismiss(): void;
 }
 
-/** Sits below the header and beside a side panel, so that it covers none of their buttons. */
-export function Toast({ request, onDismiss }: ToastProps): ReactNode {
-  const { message, tone = 'neutral', action } = request;
-  const { isShort } = useWindowLayout();
+/** A wide window has room in its header. A phone's screen chooses the top or the bottom. */
+function useToastPosition(keyboardHeight: number): ViewStyle {
+  const { isShort, widthClass } = useWindowLayout();
   const { top, left } = useSafeAreaInsets();
+  const inset = useValue(useSystems().feedback.toastInset$);
+  if (isShort) {
+    return { top: top + 4, left: left + 52, width: 420, alignItems: 'flex-start' };
+  }
+  if (widthClass !== 'compact') {
+    return { top: top + 4, left: 148, right: 148, alignItems: 'center' };
+  }
+  const edge = inset
+    ? { bottom: Math.max(inset.bottom, keyboardHeight) + 12 }
+    : { top: top + HEADER_HEIGHT };
+  return { ...edge, left: 16, right: 16, alignItems: 'center' };
+}
+
+export function Toast({ request, keyboardHeight, onDismiss }: ToastProps): ReactNode {
+  const { message, tone = 'neutral', action } = request;
+  const position = useToastPosition(keyboardHeight);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(request.message);
@@ -42,21 +59,17 @@ export function Toast({ request, onDismiss }: ToastProps): ReactNode {
   }, [request, onDismiss]);
 
   return (
-    <View
-      pointerEvents={action ? 'box-none' : 'none'}
-      className={mergeClassNames('absolute', isShort ? 'w-[340px]' : 'right-4 items-center')}
-      style={{ top: top + HEADER_HEIGHT, left: left + 16 }}
-    >
+    <View pointerEvents={action ? 'box-none' : 'none'} className="absolute" style={position}>
       <MotionView
         key={message}
         role="status"
         initial={{ opacity: 0, y: -12 }}
         animate={{ opacity: 1, y: 0 }}
-        className="min-h-12 w-full max-w-[420px] flex-row items-center rounded-sheet border border-separator bg-surface-raised pr-2 pl-4"
+        className="min-h-12 max-w-full flex-row items-center rounded-sheet border border-separator bg-surface-raised pr-2 pl-4"
         style={FLOATING_SHADOW}
       >
         <Icon {...TONE_ICONS[tone]} size={20} />
-        <Text className="flex-1 px-2.5 py-3 font-medium">{message}</Text>
+        <Text className="shrink px-2.5 py-3 font-medium">{message}</Text>
         {action && (
           <Button
             label={action.label}

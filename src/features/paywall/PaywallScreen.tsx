@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { LegalLinks } from '@/components/LegalLinks';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
 import { clampValue } from '@/document/geometry';
 import { PaywallSlides } from '@/features/paywall/PaywallSlides';
 import { ProBenefits } from '@/features/paywall/ProBenefits';
@@ -22,12 +23,14 @@ const MAX_SLIDE_HEIGHT = 240;
 /** Below this safe-area height, the headline takes one line. */
 const COMPACT_HEIGHT = 700;
 /** The height of everything in the slides' column except the slides, at the default text size. */
-const RESERVED_HEIGHTS = { regular: 580, compact: 490, sideBySide: 200 };
+const RESERVED_HEIGHTS = { regular: 588, compact: 490, sideBySide: 200 };
+const NOTICE_HEIGHT = 66;
 
-function getSlideRowHeight(safeHeight: number, isSideBySide: boolean): number {
+function getSlideRowHeight(safeHeight: number, isSideBySide: boolean, hasNotice: boolean): number {
   const stackedLayout = safeHeight < COMPACT_HEIGHT ? 'compact' : 'regular';
   const reservedHeight = RESERVED_HEIGHTS[isSideBySide ? 'sideBySide' : stackedLayout];
-  return clampValue(safeHeight - reservedHeight, MIN_SLIDE_HEIGHT, MAX_SLIDE_HEIGHT);
+  const noticeHeight = hasNotice && !isSideBySide ? NOTICE_HEIGHT : 0;
+  return clampValue(safeHeight - reservedHeight - noticeHeight, MIN_SLIDE_HEIGHT, MAX_SLIDE_HEIGHT);
 }
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactNode {
@@ -61,23 +64,26 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             onPress={purchase.restorePurchases}
           />
         }
-      />
+      >
+        <Text variant="subheading" className="ml-7">
+          Frieze Pro
+        </Text>
+      </ScreenHeader>
       <ScrollView contentContainerClassName="grow items-center justify-center">
         <View
           className={mergeClassNames(
             'w-full',
-            isShort ? 'flex-row items-start' : 'max-w-[560px] gap-3',
-            widthClass === 'compact' && 'grow justify-between'
+            isShort ? 'flex-row items-start' : 'max-w-[560px] gap-6',
+            widthClass === 'compact' && 'grow justify-between gap-3'
           )}
           style={{ paddingBottom: insets.bottom }}
         >
           <View className={mergeClassNames(isShort && 'flex-1')}>
             <PaywallSlides
               openDocument={route.params?.document}
-              maxHeight={getSlideRowHeight(safeHeight, isShort)}
+              maxHeight={getSlideRowHeight(safeHeight, isShort, purchase.problem !== null)}
             />
-            {/* The compact form makes room for a problem's notice. */}
-            <ProBenefits isCompact={safeHeight < COMPACT_HEIGHT || purchase.problem !== null} />
+            <ProBenefits isCompact={safeHeight < COMPACT_HEIGHT} />
           </View>
           <View className={mergeClassNames('px-6', isShort && 'flex-1')}>
             <PurchaseForm purchase={purchase} />

@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SceneThumbnail } from '@/components/SceneThumbnail';
+import { ThumbnailOutline } from '@/components/ThumbnailOutline';
 import { getSlideHeight } from '@/document/formats';
 import { SAMPLE_SLIDE_COUNT, SampleSlide } from '@/features/start/SampleSlide';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
@@ -20,15 +21,14 @@ interface PaywallSlidesProps {
   maxHeight: number;
 }
 
-/** Returns the largest width up to `maxWidth` at which whole slides fill `rowWidth`. */
-function fitSlideWidth(maxWidth: number, rowWidth: number): number {
-  const slideCount = Math.ceil((rowWidth + SLIDE_GAP) / (maxWidth + SLIDE_GAP));
-  return (rowWidth + SLIDE_GAP) / slideCount - SLIDE_GAP;
+/** Returns the width at which up to four slides fit `rowWidth`, and half of a fifth. */
+function fitSlideWidth(slideCount: number, rowWidth: number): number {
+  return (rowWidth + SLIDE_GAP) / Math.min(slideCount, 4.5) - SLIDE_GAP;
 }
 
 export function PaywallSlides({ openDocument, maxHeight }: PaywallSlidesProps): ReactNode {
   const { projects } = useSystems();
-  // On a phone the row runs off the screen's edge. Elsewhere it ends with a whole slide.
+  // On a phone the row runs off the screen's edge.
   const isFullBleed = useWindowLayout().widthClass === 'compact';
   const [rowSize, handleLayout] = useMeasuredSize();
   const [result] = useAsyncValue(
@@ -44,7 +44,10 @@ export function PaywallSlides({ openDocument, maxHeight }: PaywallSlidesProps): 
   const document = result.status === 'loaded' ? result.value : undefined;
   const slideCount = document?.slideCount ?? SAMPLE_SLIDE_COUNT;
   const maxWidth = Math.round(maxHeight / getSlideHeight(document?.format ?? 'carousel'));
-  const width = isFullBleed || !rowSize ? maxWidth : fitSlideWidth(maxWidth, rowSize.width);
+  const width =
+    isFullBleed || !rowSize
+      ? maxWidth
+      : Math.min(maxWidth, fitSlideWidth(slideCount, rowSize.width));
   return (
     <ScrollView
       horizontal
@@ -64,6 +67,7 @@ export function PaywallSlides({ openDocument, maxHeight }: PaywallSlidesProps): 
           ) : (
             <SampleSlide slideIndex={slideIndex} width={width} />
           )}
+          <ThumbnailOutline />
         </View>
       ))}
     </ScrollView>

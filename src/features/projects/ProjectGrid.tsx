@@ -32,12 +32,17 @@ export function ProjectGrid({ onCreateProject }: { onCreateProject(): void }): R
 
   if (!isLoaded) {
     return (
-      <EmptyState
-        icon={FolderX}
-        title="Your projects didn’t load"
-        message="Frieze couldn’t read its storage just now. Nothing was changed or deleted."
-        action={{ label: 'Try again', onPress: retryLoad }}
-      />
+      <>
+        <View className="px-4">
+          <ScreenTitle title="Projects" />
+        </View>
+        <EmptyState
+          icon={FolderX}
+          title="Your projects didn’t load"
+          message="Frieze couldn’t read its storage just now. Nothing was changed or deleted."
+          action={{ label: 'Try again', onPress: retryLoad }}
+        />
+      </>
     );
   }
   if (visibleProjects.length === 0) {

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/Notice';
 import type { UnreadableReason } from '@/document/serialization';
 import { useSystems } from '@/hooks/useSystems';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { formatCount } from '@/utils/formatCount';
 
 function useUnreadableCount(reason: UnreadableReason): number {
@@ -29,6 +30,9 @@ export function ProjectNotices(): ReactNode {
   const hiddenCount = useValue(projects.hiddenProjectCount$);
   const corruptCount = useUnreadableCount('corrupt');
   const newerVersionCount = useUnreadableCount('newer-version');
+  const hasProjects = useValue(() => projects.visibleProjects$.get().length > 0);
+  const { widthClass, isShort } = useWindowLayout();
+  const className = widthClass === 'expanded' && !isShort ? 'mb-3 max-w-[560px]' : 'mb-3';
   const openPaywall = (): void => navigation.navigate('Paywall');
   return (
     <>
@@ -37,22 +41,22 @@ export function ProjectNotices(): ReactNode {
           icon={EyeOff}
           message={describeHiddenProjects(hiddenCount)}
           action={{ label: 'Renew', onPress: openPaywall }}
-          className="mb-3 max-w-[560px]"
+          className={className}
         />
       )}
-      {!isPro && hiddenCount === 0 && (
+      {!isPro && hasProjects && hiddenCount === 0 && (
         <Notice
           icon={Lock}
           message="The free version keeps your latest project. Pro keeps them all."
           action={{ label: 'Unlock', onPress: openPaywall }}
-          className="mb-3 max-w-[560px]"
+          className={className}
         />
       )}
       {newerVersionCount > 0 && (
         <Notice
           icon={CircleArrowUp}
           message={`Update Frieze to open ${formatCount(newerVersionCount, 'project')} made with a newer version.`}
-          className="mb-3 max-w-[560px]"
+          className={className}
         />
       )}
       {corruptCount > 0 && (
@@ -61,7 +65,7 @@ export function ProjectNotices(): ReactNode {
           isError
           message={`${formatCount(corruptCount, 'project')} can’t be read. Nothing was changed or deleted.`}
           action={{ label: 'Report', onPress: () => navigation.navigate('Report') }}
-          className="mb-3 max-w-[560px]"
+          className={className}
         />
       )}
     </>

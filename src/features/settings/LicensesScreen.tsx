@@ -7,7 +7,7 @@ import { SettingsGroup } from '@/features/settings/SettingsGroup';
 /** `npm run licenses` generates licenses.json. */
 export function LicensesScreen(): ReactNode {
   return (
-    <FormScreen title="Licenses" subtitle="Frieze is made with this open work.">
+    <FormScreen title="Licenses" subtitle="Open-source software, fonts and art in Frieze.">
       {licenses.groups.map(({ title, entries }) => (
         <SettingsGroup key={title} title={title}>
           {entries.map(({ name, license, textIndex }) => (

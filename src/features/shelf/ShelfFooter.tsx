@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { MAX_PHOTO_COUNT } from '@/document/limits';
 
 interface ShelfFooterProps {
   selectedCount: number;
@@ -22,9 +21,7 @@ export function ShelfFooter({ selectedCount, onUsePhotos }: ShelfFooterProps): R
         style={{ marginLeft: left, marginRight: right }}
       >
         <Text aria-live="polite" variant="caption" isMuted className="flex-1">
-          {selectedCount === 0
-            ? 'Tap to select.\nHold to remove.'
-            : `${selectedCount} of ${MAX_PHOTO_COUNT} selected`}
+          {selectedCount === 0 ? 'Tap to select.\nHold to remove.' : `${selectedCount} selected`}
         </Text>
         <Button label="Use photos" disabled={selectedCount === 0} onPress={onUsePhotos} />
       </View>

@@ -1,12 +1,12 @@
 import { useValue } from '@legendapp/state/react';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
 import { ScreenGrid } from '@/components/ScreenGrid';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { ScreenTitle } from '@/components/ScreenTitle';
+import { TitledScreen } from '@/components/TitledScreen';
 import type { ScreenProps } from '@/features/routes';
 import { ShelfCell } from '@/features/shelf/ShelfCell';
 import { ShelfFooter } from '@/features/shelf/ShelfFooter';
@@ -37,29 +37,27 @@ export function ShelfScreen({ navigation }: ScreenProps<'Shelf'>): ReactNode {
 
   if (items.length === 0) {
     return (
-      <Screen>
-        <ScreenHeader />
+      <TitledScreen title="Shelf">
+        <View className="px-4">
+          <ScreenTitle title="Shelf" />
+        </View>
         <EmptyState
           icon={Inbox}
           title="Your Shelf is empty"
           message="In any app, tap Share on a photo and choose Frieze. It waits here until you use it."
           action={{ label: 'Choose from library', onPress: openPicker }}
         />
-      </Screen>
+      </TitledScreen>
     );
   }
   return (
-    <Screen>
-      <ScreenHeader
-        trailing={
-          <Button
-            label="Remove all"
-            variant="link"
-            size="small"
-            onPress={() => removeItems(items)}
-          />
-        }
-      />
+    <TitledScreen
+      title="Shelf"
+      footer={<ShelfFooter selectedCount={selectedAssetRefs.length} onUsePhotos={openPicker} />}
+      headerAction={
+        <Button label="Remove all" variant="link" size="small" onPress={() => removeItems(items)} />
+      }
+    >
       <ScreenGrid
         items={items}
         preferredCellWidth={widthClass === 'compact' || isShort ? 104 : 176}
@@ -82,7 +80,6 @@ export function ShelfScreen({ navigation }: ScreenProps<'Shelf'>): ReactNode {
           />
         )}
       />
-      <ShelfFooter selectedCount={selectedAssetRefs.length} onUsePhotos={openPicker} />
-    </Screen>
+    </TitledScreen>
   );
 }

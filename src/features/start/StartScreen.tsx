@@ -94,10 +94,12 @@ export function StartScreen(): ReactNode {
       <StartHeader />
       <ScrollView
         alwaysBounceVertical={false}
+        // The scene runs to the screen's edge.
+        style={{ marginRight: -insets.right }}
         contentContainerStyle={{ flexGrow: 1, paddingBottom }}
       >
         <Content
-          width={width - insets.left - insets.right}
+          width={width - insets.left}
           height={height - insets.top - HEADER_HEIGHT - paddingBottom}
         />
       </ScrollView>
