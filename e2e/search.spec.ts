@@ -95,7 +95,7 @@ test('offers a retry when the server is slow', async ({ page }) => {
 
   await getButton(page, 'Sticker').click();
 
-  await expect(page.getByText('Search is taking too long.')).toBeVisible();
+  await expect(page.getByText('Search took too long.')).toBeVisible();
   await expect(getButton(page, 'Retry')).toBeVisible();
 });
 

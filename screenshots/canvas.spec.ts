@@ -84,3 +84,11 @@ defineScreenshotFlow('missing photos', { isMain: false }, async (page, captureSc
   await page.getByText('Photo access is off').first().waitFor();
   await captureScreen('canvas-access-revoked');
 });
+
+defineScreenshotFlow('missing background', { isMain: false }, async (page, captureScreen) => {
+  const size = { sourceWidth: 600, sourceHeight: 400 };
+  const background = { type: 'photo', value: 'library://deleted.jpg', blur: 0, ...size } as const;
+  await openProject(page, createSampleProject({ background }));
+  await getButton(page, 'Change').waitFor();
+  await captureScreen('canvas-missing-background');
+});

@@ -2,11 +2,16 @@ import type { Page } from '@playwright/test';
 import { createSampleProject } from '@test/sampleProject';
 import { getButton, openProject } from '../e2e/support/app';
 import { selectFrame } from '../e2e/support/canvas';
-import { connectSearchStub, submitSearch } from '../e2e/support/search';
+import { connectSearchStub, openBackgroundSearch, submitSearch } from '../e2e/support/search';
 import { defineScreenshotFlow } from './support/captureScreen';
 
 function showKeyboard(page: Page): Promise<void> {
   return page.evaluate(() => devControls.setKeyboardHeight(Math.max(innerHeight * 0.4, 200)));
+}
+
+async function closeKeyboardAndPanel(page: Page): Promise<void> {
+  await page.evaluate(() => devControls.setKeyboardHeight(0));
+  await getButton(page, 'Done').click();
 }
 
 defineScreenshotFlow('keyboard', { isMain: true }, async (page, captureScreen) => {
@@ -21,7 +26,12 @@ defineScreenshotFlow('keyboard', { isMain: true }, async (page, captureScreen) =
   await showKeyboard(page);
   await submitSearch(page, 'star');
   await captureScreen('keyboard-sticker');
-  await getButton(page, 'Done').click();
+  await closeKeyboardAndPanel(page);
+  await openBackgroundSearch(page);
+  await showKeyboard(page);
+  await submitSearch(page, 'paper');
+  await captureScreen('keyboard-background');
+  await closeKeyboardAndPanel(page);
   await page.getByTestId('project-title').click();
   await page.getByRole('menuitem', { name: 'Rename' }).click();
   await showKeyboard(page);

@@ -39,7 +39,7 @@ defineScreenshotFlow('sticker search', { isMain: true }, async (page, captureScr
   await captureScreen('sticker-results');
   await server.stopServer();
   await getSearchResult(page, 'st_die-cut-hello-summer-orange').click();
-  await page.getByText('Sticker search needs a connection.').waitFor();
+  await page.getByText('Connect to the internet').waitFor();
   await captureScreen('sticker-download-failed');
   await page.getByRole('radio', { name: 'Tape' }).click();
   await getButton(page, 'Retry').waitFor();
@@ -76,6 +76,6 @@ defineScreenshotFlow('search failures', { isMain: false }, async (page, captureS
   stub.setSwitches({ delayMs: 60_000 });
   await getButton(page, 'Retry').click();
   await captureScreen('sticker-loading');
-  await page.getByText('Search is taking too long.').waitFor();
+  await page.getByText('Search took too long.').waitFor();
   await captureScreen('sticker-slow');
 });

@@ -33,7 +33,8 @@ export function Button({
   onPress,
   ...props
 }: ButtonProps): ReactNode {
-  const { fill, text, color } = VARIANTS[variant];
+  const { fill, text, color } =
+    VARIANTS[variant === 'primary' && props.disabled ? 'secondary' : variant];
   const isLarge = size === 'large';
   return (
     <Touchable

@@ -6,8 +6,7 @@ import { mergeClassNames } from '@/utils/mergeClassNames';
 
 interface ChipProps {
   label: string;
-  /** When defined, the chip is one option of a radio group. */
-  isSelected?: boolean;
+  isSelected: boolean;
   labelStyle?: StyleProp<TextStyle>;
   onPress(): void;
 }
@@ -15,7 +14,7 @@ interface ChipProps {
 export function Chip({ label, isSelected, labelStyle, onPress }: ChipProps): ReactNode {
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role="radio"
       aria-label={label}
       aria-checked={isSelected}
       className="py-1"

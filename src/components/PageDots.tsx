@@ -17,7 +17,7 @@ export function PageDots({
           key={index}
           className={mergeClassNames(
             'h-1.5 rounded-full',
-            index === activeIndex ? 'w-[18px] bg-content' : 'w-1.5 bg-track'
+            index === activeIndex ? 'w-[18px] bg-content' : 'w-1.5 bg-content-muted opacity-70'
           )}
         />
       ))}

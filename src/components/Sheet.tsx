@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 import { SPRING_CONFIG } from '@/theme/motion';
+import { FLOATING_SHADOW } from '@/theme/shadows';
 import { useThemeColors } from '@/theme/ThemeProvider';
 
 export const SHEET_HANDLE_HEIGHT = 16;
@@ -61,7 +62,7 @@ export function Sheet({
       backgroundComponent={null}
       style={{
         backgroundColor: colors['surface-raised'],
-        boxShadow: `0 0 0 1px ${colors.separator}`,
+        boxShadow: `0 0 0 1px ${colors.separator}, ${FLOATING_SHADOW.boxShadow}`,
         borderRadius: isDetached ? 24 : 0,
         borderTopLeftRadius: 24,
         borderTopRightRadius: 24,

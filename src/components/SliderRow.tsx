@@ -113,7 +113,8 @@ export function SliderRow({
         step={1}
         tapToSeek
         disabled={disabled}
-        minimumTrackTintColor={colors.content}
+        // A fill from the left would show the detent as half applied.
+        minimumTrackTintColor={detent === undefined ? colors.content : colors.track}
         maximumTrackTintColor={colors.track}
         thumbTintColor={colors.content}
         onSlidingStart={handleSlidingStart}

@@ -21,7 +21,7 @@ export function Stepper({ valueText, decrement, increment }: StepperProps): Reac
   return (
     <View className="flex-row items-center rounded-full bg-control">
       <IconButton icon={Minus} iconSize={18} {...decrement} />
-      <Text aria-live="polite" className="min-w-16 text-center font-semibold">
+      <Text aria-live="polite" className="text-center font-semibold">
         {valueText}
       </Text>
       <IconButton icon={Plus} iconSize={18} {...increment} />

@@ -9,17 +9,16 @@ import { mergeClassNames } from '@/utils/mergeClassNames';
 interface SwitchRowProps {
   label: string;
   isOn: boolean;
-  className?: string;
   onChange(isOn: boolean): void;
 }
 
-export function SwitchRow({ label, isOn, className, onChange }: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactNode {
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      className={mergeClassNames('min-h-11 flex-row items-center justify-between gap-3', className)}
+      className="min-h-11 flex-row items-center justify-between gap-3"
       onPress={() => {
         playSelectionHaptic();
         onChange(!isOn);

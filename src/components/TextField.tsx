@@ -51,6 +51,7 @@ export function TextField({
         placeholderTextColor={colors['content-muted']}
         selectionColor={colors.accent}
         maxFontSizeMultiplier={2}
+        disableFullscreenUI
         style={[INPUT_STYLE, { color: colors.content }, style]}
         onFocus={(event) => {
           setIsFocused(true);

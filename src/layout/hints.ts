@@ -32,6 +32,16 @@ export function findWholePanoramaSlideCount(project: Project): number | null {
     : null;
 }
 
+/** Returns the count of slides that a photo fills, if its faces keep it off the last one. */
+export function findCloseUpSlideCount(project: Project): number | null {
+  const frames = getPhotoFrames(project);
+  if (project.templateId !== strip.id || frames.length !== 1) {
+    return null;
+  }
+  const slideCount = Math.max(Math.floor(frames[0].width + EPSILON), 1);
+  return slideCount < project.slideCount ? slideCount : null;
+}
+
 /** True when a format switch, swap or replacement left a template's frame unable to hold its faces. */
 export function hasFaceCutByTemplate(project: Project): boolean {
   return (

@@ -32,7 +32,7 @@ export function ColorPicker({ color, leading, onPreview, onCommit }: ColorPicker
   }
 
   return (
-    <View className="gap-3">
+    <View className="grow gap-3">
       <View className="flex-row items-start gap-2">
         {leading}
         <HexField color={color} onPreview={onPreview} onCommit={onCommit} />
@@ -40,7 +40,7 @@ export function ColorPicker({ color, leading, onPreview, onCommit }: ColorPicker
       <SpectrumPicker
         // A new value during a drag would pull the thumb back to an earlier position.
         value={dragStartColor ?? color}
-        style={{ gap: 12 }}
+        style={{ flexGrow: 1, gap: 12 }}
         boundedThumb
         thumbShape="circle"
         thumbSize={28}
@@ -51,7 +51,7 @@ export function ColorPicker({ color, leading, onPreview, onCommit }: ColorPicker
       >
         <Panel1
           accessibilityLabel="Saturation and brightness"
-          style={{ height: spectrumHeight, borderRadius: 12 }}
+          style={{ flexGrow: 1, height: spectrumHeight, borderRadius: 12 }}
         />
         <HueSlider accessibilityLabel="Hue" style={{ borderRadius: 12 }} />
       </SpectrumPicker>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -9,7 +9,7 @@ interface SwatchProps {
   label: string;
   isSelected: boolean;
   isLabelVisible?: boolean;
-  className?: string;
+  width: DimensionValue;
   /** A 32 pt circle. */
   children: ReactNode;
   onPress(): void;
@@ -19,7 +19,7 @@ export function Swatch({
   label,
   isSelected,
   isLabelVisible = false,
-  className,
+  width,
   children,
   onPress,
 }: SwatchProps): ReactNode {
@@ -28,7 +28,8 @@ export function Swatch({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      className={mergeClassNames('min-h-11 min-w-11 items-center py-0.5', className)}
+      className="min-h-11 min-w-11 items-center py-0.5"
+      style={{ width }}
       onPress={() => {
         playSelectionHaptic();
         onPress();

@@ -5,6 +5,7 @@ import { HueWheel } from '@/components/color/HueWheel';
 import { Swatch } from '@/components/color/Swatch';
 import { OptionRow } from '@/components/OptionRow';
 import { INKS, type InkId } from '@/document/inks';
+import { getPeekingItemWidth } from '@/utils/getPeekingItemWidth';
 
 const SWATCH_INK_IDS: InkId[] = [
   'white',
@@ -25,12 +26,22 @@ const SWATCH_INK_IDS: InkId[] = [
 interface SwatchRowProps {
   label: string;
   color: string;
+  /** Inside the parent's gutters. */
+  width: number;
   onSelect(color: string): void;
   onOpenPicker(): void;
 }
 
-export function SwatchRow({ label, color, onSelect, onOpenPicker }: SwatchRowProps): ReactNode {
+export function SwatchRow({
+  label,
+  color,
+  width,
+  onSelect,
+  onOpenPicker,
+}: SwatchRowProps): ReactNode {
   const selectedInkId = SWATCH_INK_IDS.find((inkId) => INKS[inkId].color === color.toUpperCase());
+  // The row starts 6 pt into the left gutter and ends after the right one.
+  const swatchWidth = getPeekingItemWidth(width + 6 + 16, 44);
   return (
     <OptionRow
       label={label}
@@ -38,7 +49,12 @@ export function SwatchRow({ label, color, onSelect, onOpenPicker }: SwatchRowPro
       optionCount={SWATCH_INK_IDS.length + 1}
       contentContainerClassName="px-2.5"
     >
-      <Swatch label="Custom color" isSelected={!selectedInkId} onPress={onOpenPicker}>
+      <Swatch
+        label="Custom color"
+        width={swatchWidth}
+        isSelected={!selectedInkId}
+        onPress={onOpenPicker}
+      >
         <View className="pointer-events-none items-center justify-center">
           <HueWheel />
           {!selectedInkId && (
@@ -49,6 +65,7 @@ export function SwatchRow({ label, color, onSelect, onOpenPicker }: SwatchRowPro
       {SWATCH_INK_IDS.map((inkId) => (
         <Swatch
           key={inkId}
+          width={swatchWidth}
           label={INKS[inkId].label}
           isSelected={inkId === selectedInkId}
           onPress={() => onSelect(INKS[inkId].color)}

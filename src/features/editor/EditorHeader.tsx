@@ -4,17 +4,24 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
+import { Notice, type NoticeProps } from '@/components/Notice';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { ProjectTitle } from '@/features/editor/ProjectTitle';
 import { SelectionBar } from '@/features/editor/toolbar/SelectionBar';
 import { useEditor } from '@/features/editor/useEditor';
 import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
 
-export function EditorHeader({ onPreview }: { onPreview(): void }): ReactNode {
+interface EditorHeaderProps {
+  hint: NoticeProps | null;
+  onPreview(): void;
+}
+
+export function EditorHeader({ hint, onPreview }: EditorHeaderProps): ReactNode {
   const editor = useEditor();
   const isCropping = useValue(() => editor.mode$.get() === 'crop');
   const canUndo = useValue(editor.canUndo$) && !isCropping;
   const canRedo = useValue(editor.canRedo$) && !isCropping;
+  const hasSelection = useValue(() => editor.selectedFrameId$.get() !== null);
   const { dockRowCount } = useEditorMetrics();
 
   function openPreview(): void {
@@ -34,6 +41,9 @@ export function EditorHeader({ onPreview }: { onPreview(): void }): ReactNode {
     >
       <ProjectTitle disabled={isCropping} />
       {dockRowCount === 0 && <SelectionBar />}
+      {dockRowCount === 0 && hint && !hasSelection && (
+        <Notice {...hint} className="mr-2 max-w-[72%]" />
+      )}
     </ScreenHeader>
   );
 }

@@ -5,12 +5,17 @@ import { Screen } from '@/components/Screen';
 import { AutosaveBanner } from '@/features/editor/AutosaveBanner';
 import { EditorCanvas } from '@/features/editor/canvas/EditorCanvas';
 import { EditorHeader } from '@/features/editor/EditorHeader';
+import { useLayoutHint } from '@/features/editor/hints/useLayoutHint';
 import { PanelHost } from '@/features/editor/panels/PanelHost';
 import { SwipePreview } from '@/features/editor/preview/SwipePreview';
 import { EditorDock } from '@/features/editor/toolbar/EditorDock';
 import { useEditor } from '@/features/editor/useEditor';
 import { useEditorBackHandler } from '@/features/editor/useEditorBackHandler';
-import { type BoardInsets, useEditorMetrics } from '@/features/editor/useEditorMetrics';
+import {
+  type BoardInsets,
+  getPanelBottom,
+  useEditorMetrics,
+} from '@/features/editor/useEditorMetrics';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 const SIDE_PANEL_GAP = 12;
@@ -19,7 +24,7 @@ function useBoardInsets(isPanelOpen: boolean, panelHeight: number): BoardInsets 
   const { dockHeight, panel } = useEditorMetrics();
   const keyboardHeight = useKeyboardHeight();
   const isBeside = panel.placement === 'side';
-  const panelTop = Math.max(panel.bottom, keyboardHeight) + (isBeside ? 0 : panelHeight);
+  const panelTop = getPanelBottom(panel, keyboardHeight) + (isBeside ? 0 : panelHeight);
   const bottom = isPanelOpen && panelHeight > 0 ? panelTop : dockHeight;
   const right = isPanelOpen && isBeside ? panel.width + SIDE_PANEL_GAP : 0;
   return useMemo(() => ({ bottom, right }), [bottom, right]);
@@ -30,6 +35,7 @@ export function EditorWorkspace(): ReactNode {
   const [panelHeight, setPanelHeight] = useState(0);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const boardInsets = useBoardInsets(activePanel !== null, panelHeight);
+  const hint = useLayoutHint();
   useEditorBackHandler();
 
   return (
@@ -39,16 +45,11 @@ export function EditorWorkspace(): ReactNode {
         collapsable={false}
         className="flex-1"
       >
-        <EditorHeader onPreview={() => setIsPreviewOpen(true)} />
+        <EditorHeader hint={hint} onPreview={() => setIsPreviewOpen(true)} />
         <AutosaveBanner />
         <View className="flex-1">
           <EditorCanvas insets={boardInsets} />
-          {/* Hides the canvas around a side panel. */}
-          <View
-            className="absolute inset-y-0 right-0 bg-surface"
-            style={{ width: boardInsets.right }}
-          />
-          <EditorDock />
+          <EditorDock hint={hint} />
         </View>
       </View>
       <PanelHost onHeightChange={setPanelHeight} />

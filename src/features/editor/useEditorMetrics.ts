@@ -8,6 +8,9 @@ export const DOCK_ROW_HEIGHT = 72;
 const FLOATING_PANEL_WIDTH = 480;
 const MAX_SIDE_PANEL_WIDTH = 380;
 const GAP = 12;
+const KEYBOARD_GAP = 4;
+/** Between a floating toolbar and the rows above it. */
+const DOCK_GAP = 8;
 
 /** The parts of the board that controls cover, in points. */
 export interface BoardInsets {
@@ -34,6 +37,14 @@ interface EditorMetrics {
   panel: PanelMetrics;
 }
 
+/** Returns the distance from the window's bottom edge to the panel's, which clears the keyboard. */
+export function getPanelBottom(
+  { placement, bottom }: PanelMetrics,
+  keyboardHeight: number
+): number {
+  return Math.max(bottom, keyboardHeight + (placement === 'sheet' ? 0 : KEYBOARD_GAP));
+}
+
 /** Positions the editor's controls for the current window. */
 export function useEditorMetrics(): EditorMetrics {
   const { width, widthClass, isShort, isTall } = useWindowLayout();
@@ -41,6 +52,7 @@ export function useEditorMetrics(): EditorMetrics {
   const isToolbarFloating = widthClass !== 'compact';
   const toolbarBottom = isToolbarFloating ? Math.max(insets.bottom, GAP) : insets.bottom;
   const dockRowCount = Number(!isShort) + Number(isTall);
+  const dockGap = isToolbarFloating && !isShort ? DOCK_GAP : 0;
 
   function getPanelMetrics(): PanelMetrics {
     if (isShort) {
@@ -60,7 +72,7 @@ export function useEditorMetrics(): EditorMetrics {
     isToolbarFloating,
     toolbarBottom,
     dockRowCount,
-    dockHeight: toolbarBottom + TOOLBAR_HEIGHT + dockRowCount * DOCK_ROW_HEIGHT,
+    dockHeight: toolbarBottom + TOOLBAR_HEIGHT + dockGap + dockRowCount * DOCK_ROW_HEIGHT,
     panel: getPanelMetrics(),
   };
 }

@@ -9,6 +9,8 @@ import { Text } from '@/components/Text';
 import { FORMATS, type FormatId } from '@/document/formats';
 import { SelectionTray } from '@/features/picker/SelectionTray';
 import type { ProjectBuild } from '@/features/picker/useProjectBuild';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
+import { useToastInset } from '@/hooks/useToastInset';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { PhotoSelection } from '@/systems/photoSelection';
 import { mergeClassNames } from '@/utils/mergeClassNames';
@@ -29,9 +31,12 @@ export function PickerFooter({ selection, build }: PickerFooterProps): ReactNode
   const progress = useValue(build.progress$);
   const isSingleRow = useWindowLayout().widthClass !== 'compact';
   const { bottom, left, right } = useSafeAreaInsets();
+  const [size, handleLayout] = useMeasuredSize();
+  useToastInset(size?.height ?? bottom);
 
   return (
     <View
+      onLayout={handleLayout}
       className={mergeClassNames(
         'border-separator border-t bg-surface-raised pt-2.5',
         isSingleRow ? 'flex-row items-center gap-4' : 'gap-2.5'

@@ -24,7 +24,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>): Reac
   const browser = useLibraryBrowser();
   const selection = usePickerSelection(route.params?.selectedAssetRefs);
   const build = useProjectBuild();
-  const { width } = useWindowLayout();
+  const { width, isShort } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const isBuilding = useValue(() => build.progress$.get() !== null);
   const hasAlbums = useValue(() => canChooseAlbum(browser.state$.get()));
@@ -56,7 +56,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>): Reac
           header={
             <>
               <ShelfRow renderCell={renderCell} onSeeAll={() => navigation.navigate('Shelf')} />
-              {hasShelfItems && hasAlbums && (
+              {hasShelfItems && hasAlbums && !isShort && (
                 <Text
                   role="heading"
                   variant="caption"

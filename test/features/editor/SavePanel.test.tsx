@@ -86,7 +86,9 @@ it('names the saved slides when storage is full', async () => {
   await pressButton('Save to library');
 
   expect(
-    await screen.findByText('There isn’t enough space to save slide 3. Saved slides 1 and 2.')
+    await screen.findByText(
+      'There isn’t enough space to save slide 3. Saved slides 1 and 2. Free up space to go on.'
+    )
   ).toBeOnTheScreen();
 });
 

@@ -19,8 +19,8 @@ beforeEach(silenceWarnings);
 
 it.each([
   ['Mirror', [{}, { id: 'middle', mirrored: true }, {}]],
-  ['Forward', [{ id: 'back' }, { id: 'front' }, { id: 'middle' }]],
-  ['Backward', [{ id: 'middle' }, { id: 'back' }, { id: 'front' }]],
+  ['Bring forward', [{ id: 'back' }, { id: 'front' }, { id: 'middle' }]],
+  ['Send backward', [{ id: 'middle' }, { id: 'back' }, { id: 'front' }]],
   ['Fill slide', [{}, { id: 'middle', width: 1, height: 1.25 }, {}]],
   ['Span all slides', [{ id: 'middle', width: 3, height: 1.25 }, {}, {}]],
 ])('applies %s from the More menu', async (itemLabel, expectedFrames) => {

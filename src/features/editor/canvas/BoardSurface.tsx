@@ -64,9 +64,7 @@ export const BoardSurface = memo(function BoardSurface({
           <StorySafeZones slideCount={project.slideCount} feedback={feedback} />
         )}
       </Group>
-      <Group opacity={mode === 'crop' ? 0.4 : 1}>
-        <SlideDividers {...overlayProps} />
-      </Group>
+      <SlideDividers {...overlayProps} isAccented={mode === 'crop'} />
       <SnapGuides {...overlayProps} />
       {selection && mode !== 'style' && (
         <SelectionOutline

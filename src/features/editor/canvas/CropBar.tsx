@@ -10,6 +10,7 @@ import { DockBar } from '@/features/editor/toolbar/DockBar';
 import { ToolButton } from '@/features/editor/toolbar/ToolButton';
 import { useEditor, useSelectedFrame } from '@/features/editor/useEditor';
 import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
+import { mergeClassNames } from '@/utils/mergeClassNames';
 
 /** Replaces the toolbar in crop mode. Every change is a preview until Done. */
 export function CropBar(): ReactNode {
@@ -40,7 +41,10 @@ export function CropBar(): ReactNode {
       )}
       <DockBar
         label="Crop"
-        className="justify-between gap-3 px-2.5"
+        className={mergeClassNames(
+          'justify-between',
+          isToolbarFloating ? 'gap-5 px-2.5' : 'gap-3 px-4'
+        )}
         onAccessibilityEscape={cancelCrop}
       >
         <Button label="Cancel" variant="secondary" size="small" onPress={cancelCrop} />

@@ -8,6 +8,7 @@ import { BoardSurface } from '@/features/editor/canvas/BoardSurface';
 import { useCanvasGesture } from '@/features/editor/canvas/gestures/useCanvasGesture';
 import { AngleReadout } from '@/features/editor/canvas/overlays/AngleReadout';
 import { ControlBackdrop } from '@/features/editor/canvas/overlays/ControlBackdrop';
+import { MissingBackground } from '@/features/editor/canvas/overlays/MissingBackground';
 import { MissingPhotos } from '@/features/editor/canvas/overlays/MissingPhotos';
 import { SlideLabels } from '@/features/editor/canvas/overlays/SlideLabels';
 import { useLiveSelection } from '@/features/editor/canvas/useLiveSelection';
@@ -70,6 +71,7 @@ export function EditorCanvas({ insets }: { insets: BoardInsets }): ReactNode {
       </GestureDetector>
       <SlideLabels viewport={viewport} />
       <MissingPhotos controller={controller} resources={resources} selection={selection} />
+      <MissingBackground resources={resources} />
       <AngleReadout feedback={feedback} />
       <ControlBackdrop insets={insets} />
     </View>

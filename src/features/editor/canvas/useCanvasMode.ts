@@ -2,10 +2,16 @@ import { useValue } from '@legendapp/state/react';
 import { useEditor } from '@/features/editor/useEditor';
 import type { EditorMode } from '@/systems/editor';
 
-/** In `style` the selection has no outline or handles: they would hide the border being edited. */
-export type CanvasMode = EditorMode | 'style';
+/**
+ * In `replacePhoto` the selection has no handles. In `style` it has no outline either, which would
+ * hide the border being edited.
+ */
+export type CanvasMode = EditorMode | 'replacePhoto' | 'style';
 
 export function useCanvasMode(): CanvasMode {
   const { mode$, activePanel$ } = useEditor();
-  return useValue(() => (activePanel$.get() === 'style' ? 'style' : mode$.get()));
+  return useValue(() => {
+    const panelId = activePanel$.get();
+    return panelId === 'style' || panelId === 'replacePhoto' ? panelId : mode$.get();
+  });
 }

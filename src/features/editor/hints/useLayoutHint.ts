@@ -7,11 +7,13 @@ import type { Project } from '@/document/schema';
 import { useEditor } from '@/features/editor/useEditor';
 import { useSystems } from '@/hooks/useSystems';
 import {
+  findCloseUpSlideCount,
   findDividedFaces,
   findWholePanoramaSlideCount,
   hasFaceCutByTemplate,
 } from '@/layout/hints';
 import { changeSlideCount } from '@/layout/slideCountEdits';
+import { formatCount } from '@/utils/formatCount';
 
 function listDividedFrameIds(project: Project): string[] {
   return findDividedFaces(project).map(({ frameId }) => frameId);
@@ -19,7 +21,7 @@ function listDividedFrameIds(project: Project): string[] {
 
 /** Returns the most useful hint, or null. A dismissal lasts until the editor closes. */
 export function useLayoutHint(): NoticeProps | null {
-  const { project$, applyEdit, showAllSlides } = useEditor();
+  const { project$, activePanel$, mode$, applyEdit, showAllSlides } = useEditor();
   const { feedback } = useSystems();
   const [isOfferDismissed, setIsOfferDismissed] = useState(false);
   const [isRefitDismissed, setIsRefitDismissed] = useState(false);
@@ -28,6 +30,8 @@ export function useLayoutHint(): NoticeProps | null {
     listDividedFrameIds(project$.peek())
   );
   const panoramaSlideCount = useValue(() => findWholePanoramaSlideCount(project$.get()));
+  const closeUpSlideCount = useValue(() => findCloseUpSlideCount(project$.get()));
+  const isHidden = useValue(() => activePanel$.get() !== null || mode$.get() === 'crop');
   const hasCutFace = useValue(() => hasFaceCutByTemplate(project$.get()));
   const dividedSlideIndex = useValue(
     () =>
@@ -42,6 +46,9 @@ export function useLayoutHint(): NoticeProps | null {
     feedback.showToast({ message, tone: 'success' });
   }
 
+  if (isHidden) {
+    return null;
+  }
   if (panoramaSlideCount !== null && !isOfferDismissed) {
     return {
       icon: MoveHorizontal,
@@ -49,6 +56,17 @@ export function useLayoutHint(): NoticeProps | null {
       action: {
         label: `Use ${panoramaSlideCount} slides`,
         onPress: () => showWholePanorama(panoramaSlideCount),
+      },
+      onDismiss: () => setIsOfferDismissed(true),
+    };
+  }
+  if (closeUpSlideCount !== null && !isOfferDismissed) {
+    return {
+      icon: ScanFace,
+      message: 'Any wider would cut a face.',
+      action: {
+        label: `Use ${formatCount(closeUpSlideCount, 'slide')}`,
+        onPress: () => applyEdit((project) => changeSlideCount(project, closeUpSlideCount)),
       },
       onDismiss: () => setIsOfferDismissed(true),
     };
@@ -67,7 +85,7 @@ export function useLayoutHint(): NoticeProps | null {
   if (dividedSlideIndex !== undefined) {
     return {
       icon: ScanFace,
-      message: `A face is split between slides ${dividedSlideIndex + 1} and ${dividedSlideIndex + 2}.`,
+      message: `A face is split between slides ${dividedSlideIndex + 1} and ${dividedSlideIndex + 2}. Drag its photo to one side.`,
       onDismiss: () =>
         setIgnoredFrameIds([...ignoredFrameIds, ...listDividedFrameIds(project$.peek())]),
     };

@@ -15,7 +15,7 @@ import { StylePanel } from '@/features/editor/panels/style/StylePanel';
 import { TextPanel } from '@/features/editor/panels/text/TextPanel';
 import { SlidesPanel } from '@/features/editor/slides/SlidesPanel';
 import { useEditor } from '@/features/editor/useEditor';
-import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
+import { getPanelBottom, useEditorMetrics } from '@/features/editor/useEditorMetrics';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import type { PanelId } from '@/systems/editor';
 
@@ -44,7 +44,7 @@ interface DisplayedPanel {
 export function PanelHost({ onHeightChange }: { onHeightChange(height: number): void }): ReactNode {
   const editor = useEditor();
   const activePanel = useValue(editor.activePanel$);
-  const { placement, width, right, bottom } = useEditorMetrics().panel;
+  const { panel } = useEditorMetrics();
   const keyboardHeight = useKeyboardHeight();
   const [displayed, setDisplayed] = useState<DisplayedPanel | null>(null);
 
@@ -75,14 +75,14 @@ export function PanelHost({ onHeightChange }: { onHeightChange(height: number): 
         pointerEvents={displayed.isOpen ? 'box-none' : 'none'}
         aria-hidden={!displayed.isOpen}
         className="absolute inset-y-0"
-        style={{ width, right }}
+        style={{ width: panel.width, right: panel.right }}
       >
         <Sheet
           key={displayed.sheetKey}
           isOpen={displayed.isOpen}
-          isDetached={placement !== 'sheet'}
+          isDetached={panel.placement !== 'sheet'}
           // The library's own keyboard handling keeps a stale screen height after a fold.
-          bottomInset={Math.max(bottom, keyboardHeight)}
+          bottomInset={getPanelBottom(panel, keyboardHeight)}
           onContentLayout={({ nativeEvent }) =>
             onHeightChange(nativeEvent.layout.height + SHEET_HANDLE_HEIGHT)
           }

@@ -1,6 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHEET_HANDLE_HEIGHT } from '@/components/Sheet';
-import { useEditorMetrics } from '@/features/editor/useEditorMetrics';
+import { clampValue } from '@/document/geometry';
+import { getPanelBottom, useEditorMetrics } from '@/features/editor/useEditorMetrics';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { HEADER_HEIGHT } from '@/theme/dimensions';
 
@@ -16,9 +17,8 @@ const MAX_PANEL_HEIGHTS = { sheet: 500, floating: 380 };
 const MIN_PANEL_HEIGHT = 108;
 /** The least height that a panel leaves to the canvas, as a fraction of the height they divide. */
 const CANVAS_FRACTIONS = {
-  controls: { idle: 0.36, typing: 0.5 },
-  list: { idle: 0.36, typing: 0 },
-  modal: { idle: 0, typing: 0 },
+  sheet: { idle: 0.36, typing: 0.5, searching: 0 },
+  floating: { idle: 0.44, typing: 0.5, searching: 0.4 },
 };
 
 export function useMaxPanelHeight(variant: PanelVariant, keyboardHeight: number): number {
@@ -26,16 +26,16 @@ export function useMaxPanelHeight(variant: PanelVariant, keyboardHeight: number)
   const { top } = useSafeAreaInsets();
   const { panel } = useEditorMetrics();
   const isTyping = keyboardHeight > 0;
-  const freeHeight = height - top - Math.max(panel.bottom, keyboardHeight) - SHEET_HANDLE_HEIGHT;
+  const freeHeight = height - top - getPanelBottom(panel, keyboardHeight) - SHEET_HANDLE_HEIGHT;
   if (panel.placement === 'side') {
     return isTyping || variant === 'modal' ? freeHeight - 8 : freeHeight - HEADER_HEIGHT;
   }
-  const canvasFraction = CANVAS_FRACTIONS[variant][isTyping ? 'typing' : 'idle'];
-  const panelHeight = Math.max(
-    (freeHeight - HEADER_HEIGHT) * (1 - canvasFraction),
-    MIN_PANEL_HEIGHT
-  );
-  return Math.round(
-    variant === 'modal' ? panelHeight : Math.min(panelHeight, MAX_PANEL_HEIGHTS[panel.placement])
-  );
+  const sharedHeight = freeHeight - HEADER_HEIGHT;
+  if (variant === 'modal') {
+    return sharedHeight;
+  }
+  const typingState = variant === 'list' ? 'searching' : 'typing';
+  const canvasFraction = CANVAS_FRACTIONS[panel.placement][isTyping ? typingState : 'idle'];
+  const panelHeight = Math.round(sharedHeight * (1 - canvasFraction));
+  return clampValue(panelHeight, MIN_PANEL_HEIGHT, MAX_PANEL_HEIGHTS[panel.placement]);
 }

@@ -11,6 +11,7 @@ import { createRange } from '@/utils/createRange';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
 const DOTS_HEIGHT = 32;
+const MARGIN = 8;
 const MAX_POST_WIDTH = 560;
 
 interface PageProps {
@@ -20,15 +21,18 @@ interface PageProps {
 
 function StoryProgressBars({ slideIndex, slideCount }: PageProps): ReactNode {
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-x-2.5 top-2.5 flex-row gap-1">
+    <View
+      aria-hidden
+      className="pointer-events-none absolute inset-x-2.5 top-2.5 flex-row gap-1 bg-black/30"
+      style={{ boxShadow: '0 -8px 28px 24px rgba(0, 0, 0, 0.34)' }}
+    >
       {createRange(slideCount).map((index) => (
         <View
           key={index}
           className={mergeClassNames(
             'h-[3px] flex-1 rounded-full',
-            index <= slideIndex ? 'bg-white' : 'bg-neutral-400/60'
+            index <= slideIndex ? 'bg-white' : 'bg-white/40'
           )}
-          style={{ boxShadow: '0 0 2px rgba(0, 0, 0, 0.45)' }}
         />
       ))}
     </View>
@@ -70,7 +74,7 @@ export function PostPreview({
   const hasDots = !isStory && slideCount > 1;
   const maxHeight = area.height - (hasDots ? DOTS_HEIGHT : 0);
   const width = Math.floor(
-    Math.min(area.width, MAX_POST_WIDTH, maxHeight / getSlideHeight(format))
+    Math.min(area.width, MAX_POST_WIDTH, (maxHeight - 2 * MARGIN) / getSlideHeight(format))
   );
   const initial = originRect && {
     x: originRect.x + originRect.width / 2 - (area.x + area.width / 2),

@@ -11,6 +11,7 @@ import { Panel, usePanelContentWidth } from '@/features/editor/panels/Panel';
 import { appendSlide } from '@/features/editor/slides/appendSlide';
 import { SlideGrid } from '@/features/editor/slides/SlideGrid';
 import { useEditor } from '@/features/editor/useEditor';
+import { formatCount } from '@/utils/formatCount';
 
 export function SlidesPanel(): ReactNode {
   const editor = useEditor();
@@ -48,7 +49,9 @@ export function SlidesPanel(): ReactNode {
       }
     >
       <Text variant="caption" isMuted className="-mt-1 mb-2">
-        {slideCount} of {MAX_SLIDE_COUNT} slides{slideCount > 1 && ' · drag to reorder'}
+        {formatCount(slideCount, 'slide')}
+        {slideCount === MAX_SLIDE_COUNT && ', the most there can be'}
+        {slideCount > 1 && ' · drag to reorder'}
       </Text>
       <SlideGrid key={slideCount} project={project} width={width} />
     </Panel>

@@ -1,9 +1,8 @@
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Notice } from '@/components/Notice';
+import { Notice, type NoticeProps } from '@/components/Notice';
 import { CropBar } from '@/features/editor/canvas/CropBar';
-import { useLayoutHint } from '@/features/editor/hints/useLayoutHint';
 import { SlideStrip } from '@/features/editor/slides/SlideStrip';
 import { SelectionBar } from '@/features/editor/toolbar/SelectionBar';
 import { Toolbar } from '@/features/editor/toolbar/Toolbar';
@@ -16,7 +15,7 @@ interface DockRowProps {
   children: ReactNode;
 }
 
-/** A hidden row stays mounted, so that the slide strip keeps its drawing surface. */
+/** A hidden row stays mounted, so that the slide strip keeps its images and scroll position. */
 function DockRow({ rowIndex, isVisible, children }: DockRowProps): ReactNode {
   return (
     <View
@@ -35,15 +34,15 @@ function DockRow({ rowIndex, isVisible, children }: DockRowProps): ReactNode {
 }
 
 /** The controls below the canvas: hints, the selection bar, the slide strip and the toolbar. */
-export function EditorDock(): ReactNode {
+export function EditorDock({ hint }: { hint: NoticeProps | null }): ReactNode {
   const editor = useEditor();
   const isCropping = useValue(() => editor.mode$.get() === 'crop');
   const hasPanel = useValue(() => editor.activePanel$.get() !== null);
   const hasSelection = useValue(() => editor.selectedFrameId$.get() !== null);
   const { dockHeight, dockRowCount, panel } = useEditorMetrics();
   const isToolbarCovered = isCropping || (hasPanel && panel.placement !== 'floating');
-  const hint = useLayoutHint();
-  const visibleHint = isCropping || hasPanel ? null : hint;
+  // With no rows, the header shows either the selection bar or the hint.
+  const visibleHint = dockRowCount === 0 && !hasSelection ? null : hint;
   // The rows go to the selection bar, then to a hint, then to the strip. Row -1 is over the canvas.
   const hintRowIndex = Number(hasSelection) < dockRowCount ? Number(hasSelection) : -1;
   const usedRowCount = Number(hasSelection) + Number(visibleHint !== null);

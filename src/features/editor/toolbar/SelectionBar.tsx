@@ -31,7 +31,7 @@ function FrameActions({ frame }: { frame: Frame }): ReactNode {
   const { feedback } = useSystems();
   const { anchorRef, openMenu } = useMenu();
   const isFloating = useEditorMetrics().dockRowCount > 0;
-  const width = Math.min(BAR_WIDTHS[frame.kind], useWindowLayout().width - 8);
+  const width = Math.min(BAR_WIDTHS[frame.kind], useWindowLayout().width - 24);
 
   function duplicateSelection(): void {
     if (frame.kind === 'photo' && !canAddPhoto(editor.project$.peek())) {
@@ -50,8 +50,8 @@ function FrameActions({ frame }: { frame: Frame }): ReactNode {
       initial={{ opacity: 0, y: 8 }}
       animate={{ opacity: 1, y: 0 }}
       className={mergeClassNames(
-        'h-14 flex-row items-center justify-evenly',
-        isFloating && 'rounded-[22px] border border-separator bg-surface-raised'
+        'flex-row items-center justify-evenly border border-separator bg-surface-raised',
+        isFloating ? 'h-14 rounded-[22px]' : 'mt-1 mr-2 h-[52px] rounded-card'
       )}
       style={{ ...(isFloating && FLOATING_SHADOW), width }}
     >

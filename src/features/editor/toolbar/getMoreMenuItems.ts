@@ -30,13 +30,13 @@ export function getMoreMenuItems(editor: Editor, frame: Frame): MenuItem[] {
   };
   const stackItems: MenuItem[] = [
     {
-      label: 'Forward',
+      label: 'Bring forward',
       icon: BringToFront,
       isDisabled: frames.at(-1)?.id === frame.id,
       onPress: () => applyEdit((project) => restackFrame(project, frame, 'forward')),
     },
     {
-      label: 'Backward',
+      label: 'Send backward',
       icon: SendToBack,
       isDisabled: frames.at(0)?.id === frame.id,
       onPress: () => applyEdit((project) => restackFrame(project, frame, 'backward')),

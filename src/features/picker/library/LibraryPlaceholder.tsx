@@ -3,7 +3,6 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import type { ComponentProps, ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { LoadingState } from '@/components/LoadingState';
 import { Notice } from '@/components/Notice';
 import { useAccessActions } from '@/features/picker/library/useAccessActions';
 import { useSystems } from '@/hooks/useSystems';
@@ -23,7 +22,7 @@ export function LibraryPlaceholder({ browser, isCompact }: LibraryPlaceholderPro
   const { status, isLimited, album } = useValue(browser.state$);
   const { shelf } = useSystems();
   const hasShelfItems = useValue(() => shelf.items$.get().length > 0);
-  const { height } = useWindowLayout();
+  const { height, isShort } = useWindowLayout();
   const accessActions = useAccessActions();
 
   function getContent(): ComponentProps<typeof EmptyState> {
@@ -75,12 +74,10 @@ export function LibraryPlaceholder({ browser, isCompact }: LibraryPlaceholderPro
     };
   }
 
-  if (status === 'loading') {
-    return <LoadingState />;
+  if (hasShelfItems && (isShort || isCompact)) {
+    const { icon, title, message, action } = getContent();
+    return <Notice icon={icon} message={`${title}. ${message}`} action={action} className="m-4" />;
   }
-  if (hasShelfItems && height < MIN_HEIGHT_WITH_SHELF) {
-    const { icon, title, action } = getContent();
-    return <Notice icon={icon} message={title} action={action} className="m-4" />;
-  }
-  return <EmptyState {...getContent()} isCompact={isCompact} />;
+  const isCrowded = hasShelfItems && height < MIN_HEIGHT_WITH_SHELF;
+  return <EmptyState {...getContent()} isCompact={isCompact || isCrowded} />;
 }

@@ -4,7 +4,9 @@ import Images from 'lucide-react-native/icons/images';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useCallback, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/Notice';
+import { SkeletonGrid } from '@/components/SkeletonGrid';
 import { LibraryPlaceholder } from '@/features/picker/library/LibraryPlaceholder';
 import { CELL_GAP, GUTTER, type RenderPhotoCell } from '@/features/picker/library/photoCell';
 import { useAccessActions } from '@/features/picker/library/useAccessActions';
@@ -12,7 +14,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { LibraryBrowser } from '@/systems/libraryBrowser';
 
 const MIN_COLUMN_COUNT = 3;
-const MIN_COLUMN_WIDTHS = { small: 84, compact: 110, medium: 120, expanded: 150 };
+const MIN_COLUMN_WIDTHS = { panel: 70, short: 84, compact: 110, medium: 120, expanded: 150 };
 /** Each cell carries half a gap on every side. */
 const LIST_PADDING = GUTTER - CELL_GAP / 2;
 
@@ -40,7 +42,9 @@ export function PhotoGrid({
   const { height, widthClass, isShort } = useWindowLayout();
   const accessActions = useAccessActions();
   const rowWidth = width - 2 * LIST_PADDING;
-  const minColumnWidth = MIN_COLUMN_WIDTHS[isCompact || isShort ? 'small' : widthClass];
+  const windowClass = isShort ? 'short' : widthClass;
+  const minColumnWidth = MIN_COLUMN_WIDTHS[isCompact ? 'panel' : windowClass];
+  const { bottom } = useSafeAreaInsets();
   const columnCount = Math.max(Math.floor(rowWidth / minColumnWidth), MIN_COLUMN_COUNT);
   const rowHeight = rowWidth / columnCount;
 
@@ -62,7 +66,17 @@ export function PhotoGrid({
     return (
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
         {header}
-        <LibraryPlaceholder browser={browser} isCompact={isCompact} />
+        {status === 'loading' ? (
+          <View style={{ paddingHorizontal: LIST_PADDING }}>
+            <SkeletonGrid
+              columnCount={columnCount}
+              cellSize={{ width: rowHeight, height: rowHeight }}
+              cellPadding={CELL_GAP / 2}
+            />
+          </View>
+        ) : (
+          <LibraryPlaceholder browser={browser} isCompact={isCompact} />
+        )}
       </ScrollView>
     );
   }
@@ -80,7 +94,7 @@ export function PhotoGrid({
       contentContainerStyle={{
         paddingLeft: LIST_PADDING,
         paddingRight: LIST_PADDING,
-        paddingBottom: LIST_PADDING,
+        paddingBottom: LIST_PADDING + (isCompact ? bottom : 0),
       }}
       ListHeaderComponentStyle={{ marginLeft: -LIST_PADDING, marginRight: -LIST_PADDING }}
       ListHeaderComponent={

@@ -16,18 +16,21 @@ interface ShelfRowProps {
 /** The photos shared in from other apps. It renders nothing while the shelf is empty. */
 export function ShelfRow({ renderCell, onSeeAll }: ShelfRowProps): ReactNode {
   const items = useValue(useSystems().shelf.items$);
-  const { width, isTall } = useWindowLayout();
+  const { width, isShort, isTall } = useWindowLayout();
   const cellSize = isTall ? 68 : 48;
   if (items.length === 0) {
     return null;
   }
+  const seeAllButton = onSeeAll && (
+    <Button label="See all" variant="link" size="small" className="mr-2" onPress={onSeeAll} />
+  );
   return (
-    <View>
-      <View className="min-h-7 flex-row items-center justify-between pr-2 pl-4">
+    <View className={isShort ? 'mb-1 flex-row items-center' : undefined}>
+      <View className="min-h-7 flex-row items-center justify-between pl-4">
         <Text role="heading" variant="caption" isMuted className="font-semibold">
           Shelf · {items.length}
         </Text>
-        {onSeeAll && <Button label="See all" variant="link" size="small" onPress={onSeeAll} />}
+        {!isShort && seeAllButton}
       </View>
       <LegendList
         horizontal
@@ -38,7 +41,7 @@ export function ShelfRow({ renderCell, onSeeAll }: ShelfRowProps): ReactNode {
         getFixedItemSize={() => cellSize + CELL_GAP}
         estimatedListSize={{ width, height: cellSize }}
         showsHorizontalScrollIndicator={false}
-        style={{ height: cellSize, flexGrow: 0 }}
+        style={isShort ? { height: cellSize, flex: 1 } : { height: cellSize, flexGrow: 0 }}
         contentContainerStyle={{ paddingLeft: GUTTER, paddingRight: GUTTER - CELL_GAP }}
         renderItem={({ item, index }) => (
           <View style={{ width: cellSize, marginRight: CELL_GAP }}>
@@ -51,6 +54,7 @@ export function ShelfRow({ renderCell, onSeeAll }: ShelfRowProps): ReactNode {
           </View>
         )}
       />
+      {isShort && seeAllButton}
     </View>
   );
 }

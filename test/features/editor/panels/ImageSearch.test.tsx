@@ -122,7 +122,7 @@ describe('Sticker panel', () => {
 
   it.each([
     ['offline', 'Sticker search needs a connection.'],
-    ['timeout', 'Search is taking too long.'],
+    ['timeout', 'Search took too long.'],
     ['bad-response', 'Search unavailable'],
   ] as const)('explains the error %s', async (errorCode, message) => {
     services.searchClient.setErrorCode(errorCode);

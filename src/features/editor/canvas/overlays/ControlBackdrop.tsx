@@ -5,7 +5,6 @@ import { useEditor } from '@/features/editor/useEditor';
 import {
   type BoardInsets,
   DOCK_ROW_HEIGHT,
-  TOOLBAR_HEIGHT,
   useEditorMetrics,
 } from '@/features/editor/useEditorMetrics';
 
@@ -13,7 +12,7 @@ import {
 export function ControlBackdrop({ insets }: { insets: BoardInsets }): ReactNode {
   const { mode$, activePanel$ } = useEditor();
   const isStripHidden = useValue(() => mode$.get() === 'crop' || activePanel$.get() !== null);
-  const { dockRowCount, toolbarBottom } = useEditorMetrics();
+  const { dockRowCount, dockHeight } = useEditorMetrics();
   if (insets.right > 0) {
     return (
       <View className="absolute inset-y-0 right-0 bg-surface" style={{ width: insets.right }} />
@@ -25,7 +24,7 @@ export function ControlBackdrop({ insets }: { insets: BoardInsets }): ReactNode 
   return (
     <View
       className="absolute inset-x-0 bottom-0 bg-surface"
-      style={{ height: toolbarBottom + TOOLBAR_HEIGHT + DOCK_ROW_HEIGHT }}
+      style={{ height: dockHeight - (dockRowCount - 1) * DOCK_ROW_HEIGHT }}
     />
   );
 }

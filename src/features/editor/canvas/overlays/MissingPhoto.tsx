@@ -4,12 +4,17 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { clampValue, getFrameBounds } from '@/document/geometry';
-import type { Frame, PhotoFrame } from '@/document/schema';
+import type { PhotoFrame } from '@/document/schema';
+import {
+  CARD_SIZE,
+  canShowCard,
+  getCardRect,
+} from '@/features/editor/canvas/overlays/missingPhotoCard';
+import type { LiveSelection } from '@/features/editor/canvas/useLiveSelection';
 import { convertToBoardRect } from '@/features/editor/canvas/viewport/coordinates';
 import type { ViewportController } from '@/features/editor/canvas/viewport/useViewportController';
 import { useEditor } from '@/features/editor/useEditor';
@@ -28,8 +33,6 @@ const REASONS: Partial<Record<ServiceErrorCode, Reason>> = {
   'access-denied': { icon: EyeOff, message: 'Photo access is off. Allow it in Settings.' },
 };
 
-/** In a frame smaller than this, in points, the card shrinks to its icon. */
-const CARD_SIZE = { width: 148, height: 112 };
 const CONTAINER_STYLE: ViewStyle = {
   ...CARD_SIZE,
   position: 'absolute',
@@ -39,7 +42,7 @@ const CONTAINER_STYLE: ViewStyle = {
 
 interface MissingPhotoProps {
   frame: PhotoFrame;
-  liveFrame: SharedValue<Frame> | undefined;
+  selection: LiveSelection | null;
   errorCode: ServiceErrorCode;
   controller: ViewportController;
 }
@@ -47,31 +50,24 @@ interface MissingPhotoProps {
 /** Says why a photo cannot be shown, and offers the remedy. */
 export function MissingPhoto({
   frame,
-  liveFrame,
+  selection,
   errorCode,
   controller: { viewport, restViewport, layout },
 }: MissingPhotoProps): ReactNode {
   const editor = useEditor();
   const { openSettings } = useAccessActions();
   const { icon, message } = REASONS[errorCode] ?? DEFAULT_REASON;
-  const restSize = convertToBoardRect(restViewport, frame);
-  const isCompact = restSize.width < CARD_SIZE.width || restSize.height < CARD_SIZE.height;
+  const liveFrame = selection?.id === frame.id ? selection.frame : undefined;
+  const isCompact = !canShowCard(
+    convertToBoardRect(restViewport, frame),
+    selection && convertToBoardRect(restViewport, selection.storedFrame),
+    layout.freeSize
+  );
 
   const animatedStyle = useAnimatedStyle(() => {
     const boardFrame = convertToBoardRect(viewport.get(), liveFrame?.get() ?? frame);
-    // In a frame wider than the view, the card stays in the middle of the view.
-    const maxShift = Math.max(getFrameBounds(boardFrame).width - layout.freeSize.width, 0) / 2;
-    const x = clampValue(
-      layout.freeSize.width / 2,
-      boardFrame.x - maxShift,
-      boardFrame.x + maxShift
-    );
-    return {
-      transform: [
-        { translateX: x - CARD_SIZE.width / 2 },
-        { translateY: boardFrame.y - CARD_SIZE.height / 2 },
-      ],
-    };
+    const { x, y } = getCardRect(boardFrame, layout.freeSize);
+    return { transform: [{ translateX: x }, { translateY: y }] };
   });
 
   function openReplacePanel(): void {

@@ -7,8 +7,8 @@ import type { GestureFeedback } from '@/features/editor/canvas/gestures/gestureF
 import { ContrastLines } from '@/features/editor/canvas/overlays/ContrastLines';
 import { getGridSegments } from '@/features/editor/canvas/overlays/lineSegments';
 import { SelectionHandles } from '@/features/editor/canvas/overlays/SelectionHandles';
+import type { CanvasMode } from '@/features/editor/canvas/useCanvasMode';
 import { convertToBoardRect, type Viewport } from '@/features/editor/canvas/viewport/coordinates';
-import type { EditorMode } from '@/systems/editor';
 import type { ThemeColors } from '@/theme/colors';
 
 const THIRDS_OFFSETS = [-1 / 3, 1 / 3];
@@ -17,7 +17,7 @@ interface SelectionOutlineProps {
   viewport: SharedValue<Viewport>;
   liveFrame: SharedValue<Frame>;
   feedback: SharedValue<GestureFeedback | null>;
-  mode: EditorMode;
+  mode: CanvasMode;
   freeSize: Size;
   colors: ThemeColors;
 }

@@ -13,10 +13,17 @@ interface SlideDividersProps {
   viewport: SharedValue<Viewport>;
   canvasSize: Size;
   colors: ThemeColors;
+  /** Tells the dividers from the crop's grid lines. */
+  isAccented: boolean;
 }
 
 /** Also outlines the canvas, whose background can have the board's color. */
-export function SlideDividers({ viewport, canvasSize, colors }: SlideDividersProps): ReactNode {
+export function SlideDividers({
+  viewport,
+  canvasSize,
+  colors,
+  isAccented,
+}: SlideDividersProps): ReactNode {
   const { width, height } = canvasSize;
   const guides = createRange(width - 1).map((index): Guide => ({ axis: 'x', position: index + 1 }));
   const canvasFrame = { x: width / 2, y: height / 2, width, height, rotation: 0 };
@@ -27,7 +34,11 @@ export function SlideDividers({ viewport, canvasSize, colors }: SlideDividersPro
   return (
     <>
       <Points mode="lines" points={outline} strokeWidth={1} color={colors.separator} />
-      <ContrastLines segments={dividers} />
+      {isAccented ? (
+        <Points mode="lines" points={dividers} strokeWidth={1.5} color={colors.accent} />
+      ) : (
+        <ContrastLines segments={dividers} />
+      )}
     </>
   );
 }

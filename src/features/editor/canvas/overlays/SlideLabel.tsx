@@ -9,7 +9,9 @@ import { convertToBoardPoint, type Viewport } from '@/features/editor/canvas/vie
 import { BOARD_MARGINS } from '@/features/editor/canvas/viewport/navigation';
 
 const LABEL_WIDTH = 38;
-const LABEL_HEIGHT = 24;
+const LABEL_HEIGHT = 21;
+/** A label fades out over this distance, ending as far from the board's left edge. */
+const FADE_DISTANCE = 5;
 
 interface SlideLabelProps {
   slideIndex: number;
@@ -29,12 +31,11 @@ export const SlideLabel = memo(function SlideLabel({
     const maxShift = Math.max(scale - LABEL_WIDTH, 0);
     // On slides narrower than a label, only every second or third label shows.
     const labelInterval = Math.ceil(LABEL_WIDTH / scale);
+    const labelX = x + clampValue(BOARD_MARGINS.side - x, 0, maxShift);
+    const edgeOpacity = clampValue(labelX / FADE_DISTANCE - 1, 0, 1);
     return {
-      opacity: slideIndex % labelInterval === 0 ? 1 : 0,
-      transform: [
-        { translateX: x + clampValue(BOARD_MARGINS.side - x, 0, maxShift) },
-        { translateY: y - LABEL_HEIGHT },
-      ],
+      opacity: slideIndex % labelInterval === 0 ? edgeOpacity : 0,
+      transform: [{ translateX: labelX }, { translateY: y - LABEL_HEIGHT }],
     };
   });
   return (

@@ -7,10 +7,14 @@ import { Touchable } from '@/components/Touchable';
 import { getPhotoSource } from '@/document/photoEdits';
 import { buildPhotoFrame } from '@/document/photoFrame';
 import type { FilterId, PhotoFrame } from '@/document/schema';
+import { usePanelContentWidth } from '@/features/editor/panels/Panel';
 import { FILTERS } from '@/rendering/filters';
 import type { SceneDocument } from '@/rendering/sceneTypes';
+import { getPeekingItemWidth } from '@/utils/getPeekingItemWidth';
 
-const THUMBNAIL_SIZE = 64;
+const MIN_THUMBNAIL_SIZE = 56;
+/** The row's gap and an option's padding. */
+const OPTION_GAP = 10;
 
 interface FilterOptionProps {
   photo: PhotoFrame;
@@ -38,6 +42,8 @@ export function FilterOption({
   onPress,
 }: FilterOptionProps): ReactNode {
   const document = useMemo(() => buildPreviewDocument(photo, filterId), [photo, filterId]);
+  const rowWidth = usePanelContentWidth() + 16;
+  const size = getPeekingItemWidth(rowWidth, MIN_THUMBNAIL_SIZE + OPTION_GAP) - OPTION_GAP;
   const label = filterId ? FILTERS[filterId].label : 'None';
   return (
     <Touchable
@@ -51,7 +57,7 @@ export function FilterOption({
         <SceneThumbnail
           document={document}
           slideIndex={0}
-          width={THUMBNAIL_SIZE}
+          width={Math.round(size)}
           className="rounded-thumbnail"
         />
         {isSelected && <SelectionRing />}

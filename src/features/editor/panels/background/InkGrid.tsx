@@ -11,14 +11,18 @@ interface InkGridProps {
 
 export function InkGrid({ selectedInkId, onSelect }: InkGridProps): ReactNode {
   return (
-    <View role="radiogroup" aria-label="Inks" className="-mx-2.5 flex-row flex-wrap gap-y-1">
+    <View
+      role="radiogroup"
+      aria-label="Inks"
+      className="-mx-2.5 grow flex-row flex-wrap content-around gap-y-0.5"
+    >
       {INK_IDS.map((inkId) => (
         <Swatch
           key={inkId}
           label={INKS[inkId].label}
           isLabelVisible
           isSelected={inkId === selectedInkId}
-          className="w-[14.28%]"
+          width="14.28%"
           onPress={() => onSelect(inkId)}
         >
           <ColorDot color={INKS[inkId].color} />

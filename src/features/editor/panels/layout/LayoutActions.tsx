@@ -3,8 +3,10 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { Stepper } from '@/components/Stepper';
 import { MAX_SLIDE_COUNT } from '@/document/limits';
+import { usePanelContentWidth } from '@/features/editor/panels/Panel';
 import { useEditor } from '@/features/editor/useEditor';
 import { canShuffleLayout, shuffleLayout } from '@/layout/shuffleLayout';
 import {
@@ -14,15 +16,25 @@ import {
 } from '@/layout/slideCountEdits';
 import { formatCount } from '@/utils/formatCount';
 
-export function LayoutActions(): ReactNode {
+/** In a narrower title row, the stepper shows the count without its unit. */
+const MIN_WIDTH_WITH_UNIT = 340;
+
+export function LayoutActions({ isCompact = false }: { isCompact?: boolean }): ReactNode {
   const { project$, applyEdit } = useEditor();
   const slideCount = useValue(() => project$.get().slideCount);
   const canDecrement = useValue(() => canDecrementSlideCount(project$.get()));
   const canShuffle = useValue(() => canShuffleLayout(project$.get()));
+  const hasUnit = usePanelContentWidth() >= MIN_WIDTH_WITH_UNIT || !isCompact;
+  const shuffleProps = {
+    label: 'Shuffle',
+    icon: Shuffle,
+    disabled: !canShuffle,
+    onPress: () => applyEdit(shuffleLayout),
+  };
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-1">
       <Stepper
-        valueText={formatCount(slideCount, 'slide')}
+        valueText={hasUnit ? formatCount(slideCount, 'slide') : String(slideCount)}
         decrement={{
           label: 'Fewer slides',
           disabled: !canDecrement,
@@ -34,14 +46,11 @@ export function LayoutActions(): ReactNode {
           onPress: () => applyEdit(incrementSlideCount),
         }}
       />
-      <Button
-        label="Shuffle"
-        icon={Shuffle}
-        variant="secondary"
-        size="small"
-        disabled={!canShuffle}
-        onPress={() => applyEdit(shuffleLayout)}
-      />
+      {isCompact ? (
+        <IconButton {...shuffleProps} iconSize={18} className="bg-control" />
+      ) : (
+        <Button {...shuffleProps} variant="secondary" size="small" />
+      )}
     </View>
   );
 }

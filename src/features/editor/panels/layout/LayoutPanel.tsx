@@ -8,16 +8,20 @@ import { LayoutSliders } from '@/features/editor/panels/layout/LayoutSliders';
 import { TemplateGrid } from '@/features/editor/panels/layout/TemplateGrid';
 import { Panel } from '@/features/editor/panels/Panel';
 import { useEditor } from '@/features/editor/useEditor';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 export function LayoutPanel(): ReactNode {
   const editor = useEditor();
   const hasPhotos = useValue(() => getPhotoFrames(editor.project$.get()).length > 0);
+  const { widthClass, isTall } = useWindowLayout();
+  // A lower panel has no row to spare for the actions.
+  const isSpacious = widthClass === 'compact' && isTall;
   return (
-    <Panel title="Layout">
+    <Panel title="Layout" titleAccessory={hasPhotos && !isSpacious && <LayoutActions isCompact />}>
       {hasPhotos ? (
         <>
-          <LayoutActions />
-          <TemplateGrid />
+          {isSpacious && <LayoutActions />}
+          <TemplateGrid isSpacious={isSpacious} />
           <LayoutSliders />
         </>
       ) : (

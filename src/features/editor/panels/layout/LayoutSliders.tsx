@@ -38,8 +38,8 @@ export function LayoutSliders(): ReactNode {
   return (
     <View>
       {isArrangedByHand && (
-        <Text variant="caption" isMuted>
-          Arranged by hand. Choose a layout to set spacing and margin.
+        <Text variant="caption" className="pt-1">
+          Choose a layout to set spacing and margin again.
         </Text>
       )}
       {sliders.map(({ setValue, ...slider }) => (

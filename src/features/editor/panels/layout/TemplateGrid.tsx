@@ -7,7 +7,6 @@ import { TemplateTile } from '@/features/editor/panels/layout/TemplateTile';
 import { useTemplatePreviews } from '@/features/editor/panels/layout/useTemplatePreviews';
 import { usePanelContentWidth } from '@/features/editor/panels/Panel';
 import { useEditor } from '@/features/editor/useEditor';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getLayoutFrames } from '@/layout/repeatedFrame';
 import { listTemplateChoices } from '@/layout/templateChoices';
 import { createRange } from '@/utils/createRange';
@@ -20,7 +19,7 @@ const LOW_ROW = { rowCount: 1, thumbnailHeight: 64 };
 /** A narrower canvas would give thumbnails too small to read in two rows. */
 const MIN_TWO_ROW_ASPECT = 1.3;
 
-export function TemplateGrid(): ReactNode {
+export function TemplateGrid({ isSpacious }: { isSpacious: boolean }): ReactNode {
   const { project$ } = useEditor();
   const templateId = useValue(() => project$.get().templateId);
   const slideCount = useValue(() => project$.get().slideCount);
@@ -28,13 +27,12 @@ export function TemplateGrid(): ReactNode {
   const photoCount = useValue(() => getLayoutFrames(project$.get()).length);
   const previews = useTemplatePreviews();
   const contentWidth = usePanelContentWidth();
-  const { widthClass, isTall } = useWindowLayout();
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
 
   const choices = listTemplateChoices(photoCount, slideCount);
   const tallRows = slideCount * slideAspect < MIN_TWO_ROW_ASPECT ? ONE_ROW : TWO_ROWS;
-  const { rowCount, thumbnailHeight } = widthClass === 'compact' && isTall ? tallRows : LOW_ROW;
+  const { rowCount, thumbnailHeight } = isSpacious ? tallRows : LOW_ROW;
   const columns = createRange(Math.ceil(choices.length / rowCount)).map((columnIndex) =>
     choices.slice(columnIndex * rowCount, (columnIndex + 1) * rowCount)
   );

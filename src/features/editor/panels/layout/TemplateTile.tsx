@@ -5,11 +5,11 @@ import { SelectionRing } from '@/components/SelectionRing';
 import { Text } from '@/components/Text';
 import { ThumbnailOutline } from '@/components/ThumbnailOutline';
 import { Touchable } from '@/components/Touchable';
-import { clampValue } from '@/document/geometry';
 import { applyChoice } from '@/features/editor/panels/layout/applyChoice';
 import type { TemplatePreview } from '@/features/editor/panels/layout/useTemplatePreviews';
 import { useEditor } from '@/features/editor/useEditor';
 import type { TemplateChoice } from '@/layout/templateChoices';
+import { createRange } from '@/utils/createRange';
 import { formatCount } from '@/utils/formatCount';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { mergeClassNames } from '@/utils/mergeClassNames';
@@ -38,16 +38,14 @@ export const TemplateTile = memo(function TemplateTile({
 }: TemplateTileProps): ReactNode {
   const { applyEdit } = useEditor();
   const resultSlideCount = Math.max(slideCount - (preview?.droppedSlideCount ?? 0), 1);
-  const visibleCount = clampValue(
-    Math.floor(MAX_THUMBNAIL_WIDTH / slideWidth),
-    1,
-    resultSlideCount
-  );
-  const width = visibleCount * slideWidth;
+  const maxVisibleCount = Math.max(Math.floor(MAX_THUMBNAIL_WIDTH / slideWidth), 1);
+  const visibleCount = Math.min(resultSlideCount, maxVisibleCount);
+  // A layout with fewer slides keeps the tile's width, and states its count in the rest.
+  const tileSlideCount = Math.min(Math.max(slideCount, currentSlideCount), maxVisibleCount);
+  const isCountInTile = visibleCount < tileSlideCount;
+  const countText = formatCount(resultSlideCount, 'slide');
   const label =
-    resultSlideCount !== currentSlideCount
-      ? `${template.label} · ${formatCount(resultSlideCount, 'slide')}`
-      : template.label;
+    resultSlideCount === currentSlideCount ? template.label : `${template.label} · ${countText}`;
 
   function handlePress(): void {
     playSelectionHaptic();
@@ -60,16 +58,31 @@ export const TemplateTile = memo(function TemplateTile({
       aria-label={label}
       aria-checked={isSelected}
       className="min-w-11 gap-1.5"
-      onPress={handlePress}
+      onPress={isSelected ? undefined : handlePress}
     >
-      <View className="rounded-thumbnail bg-control" style={{ width, height: slideHeight }}>
+      <View
+        className="flex-row items-center rounded-thumbnail bg-control"
+        style={{ width: tileSlideCount * slideWidth, height: slideHeight }}
+      >
         {preview && (
           <SceneThumbnail
             document={{ ...preview.project, slideCount: visibleCount }}
-            width={width}
+            width={visibleCount * slideWidth}
             className="rounded-thumbnail"
           />
         )}
+        {preview && isCountInTile && (
+          <Text variant="label" isMuted maxFontSizeMultiplier={1} className="flex-1 text-center">
+            {countText.replace(' ', '\n')}
+          </Text>
+        )}
+        {createRange(visibleCount - 1).map((index) => (
+          <View
+            key={index}
+            className="absolute inset-y-0 w-px bg-white/60"
+            style={{ left: (index + 1) * slideWidth }}
+          />
+        ))}
         <ThumbnailOutline />
         {isSelected && <SelectionRing />}
       </View>
@@ -78,7 +91,7 @@ export const TemplateTile = memo(function TemplateTile({
         isMuted={!isSelected}
         className={mergeClassNames(isSelected && 'font-semibold')}
       >
-        {label}
+        {isCountInTile ? template.label : label}
       </Text>
     </Touchable>
   );

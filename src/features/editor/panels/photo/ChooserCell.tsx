@@ -1,13 +1,14 @@
 import type { ObservablePrimitive } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PendingOverlay } from '@/components/PendingOverlay';
 import { PhotoThumbnail } from '@/components/PhotoThumbnail';
-import { Spinner } from '@/components/Spinner';
+import { SelectionRing } from '@/components/SelectionRing';
 import { Touchable } from '@/components/Touchable';
 import type { PhotoCellProps } from '@/features/picker/library/photoCell';
 
 interface ChooserCellProps extends PhotoCellProps {
+  isSelected: boolean;
   pendingAssetRef$: ObservablePrimitive<string | null>;
   onPress(assetRef: string): void;
 }
@@ -17,6 +18,7 @@ export function ChooserCell({
   size,
   label,
   testID,
+  isSelected,
   pendingAssetRef$,
   onPress,
 }: ChooserCellProps): ReactNode {
@@ -25,16 +27,14 @@ export function ChooserCell({
     <Touchable
       testID={testID}
       aria-label={label}
+      accessibilityState={{ selected: isSelected }}
       aria-busy={isPending}
       onPress={() => onPress(assetRef)}
     >
       <PhotoThumbnail assetRef={assetRef} size={size}>
-        {isPending && (
-          <View className="absolute inset-0 items-center justify-center bg-black/50">
-            <Spinner color="on-accent" />
-          </View>
-        )}
+        {isPending && <PendingOverlay />}
       </PhotoThumbnail>
+      {isSelected && <SelectionRing />}
     </Touchable>
   );
 }

@@ -17,13 +17,14 @@ import { useLibraryBrowser } from '@/features/picker/library/useLibraryBrowser';
 import { canChooseAlbum } from '@/systems/libraryBrowser';
 
 interface PhotoChooserProps {
+  selectedAssetRef?: string;
   onChoose(source: PhotoSource): void;
   /** When defined, a photo can also be dragged onto the canvas. */
   onDrop?(source: PhotoSource, canvasPoint: Point): void;
 }
 
 /** The shelf row and the library grid, for choosing one photo. It fills a list panel. */
-export function PhotoChooser({ onChoose, onDrop }: PhotoChooserProps): ReactNode {
+export function PhotoChooser({ selectedAssetRef, onChoose, onDrop }: PhotoChooserProps): ReactNode {
   const browser = useLibraryBrowser();
   const { pendingAssetRef$, choosePhoto } = usePhotoChoice();
   const { convertWindowPoint } = useViewport();
@@ -41,6 +42,7 @@ export function PhotoChooser({ onChoose, onDrop }: PhotoChooserProps): ReactNode
       const content = (
         <ChooserCell
           {...cell}
+          isSelected={cell.assetRef === selectedAssetRef}
           pendingAssetRef$={pendingAssetRef$}
           onPress={(assetRef) => choosePhoto(assetRef, onChoose)}
         />
@@ -53,7 +55,7 @@ export function PhotoChooser({ onChoose, onDrop }: PhotoChooserProps): ReactNode
         content
       );
     },
-    [choosePhoto, convertWindowPoint, onChoose, onDrop, pendingAssetRef$]
+    [choosePhoto, convertWindowPoint, onChoose, onDrop, pendingAssetRef$, selectedAssetRef]
   );
 
   return (

@@ -4,6 +4,7 @@ import { SceneThumbnail } from '@/components/SceneThumbnail';
 import { ScrollRow } from '@/components/ScrollRow';
 import { Text } from '@/components/Text';
 import { ThumbnailOutline } from '@/components/ThumbnailOutline';
+import { SlideBadge } from '@/features/editor/panels/save/SlideBadge';
 import { useSlideWidth } from '@/features/editor/panels/save/useSlideWidth';
 import type { SceneDocument } from '@/rendering/sceneTypes';
 
@@ -14,7 +15,7 @@ interface SavedStripProps {
 
 /** The saved slides, numbered in posting order. */
 export function SavedStrip({ document, savedIndexes }: SavedStripProps): ReactNode {
-  const width = useSlideWidth(document.format, savedIndexes.length);
+  const width = useSlideWidth(document.format, savedIndexes.length, 0.28);
   return (
     <>
       <Text variant="caption" isMuted>
@@ -38,11 +39,11 @@ export function SavedStrip({ document, savedIndexes }: SavedStripProps): ReactNo
             />
             <ThumbnailOutline />
             {savedIndexes.length > 1 && (
-              <View className="absolute top-1.5 right-1.5 h-6 w-6 items-center justify-center rounded-full border-[1.5px] border-white bg-accent-fill">
+              <SlideBadge>
                 <Text variant="label" className="font-semibold text-on-accent">
                   {orderIndex + 1}
                 </Text>
-              </View>
+              </SlideBadge>
             )}
           </View>
         ))}

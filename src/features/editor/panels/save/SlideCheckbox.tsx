@@ -8,6 +8,7 @@ import { SelectionRing } from '@/components/SelectionRing';
 import { Text } from '@/components/Text';
 import { ThumbnailOutline } from '@/components/ThumbnailOutline';
 import { Touchable } from '@/components/Touchable';
+import { SlideBadge } from '@/features/editor/panels/save/SlideBadge';
 import type { SceneDocument } from '@/rendering/sceneTypes';
 
 export type SlideStatus = 'checked' | 'unchecked' | 'locked' | 'saved';
@@ -44,9 +45,9 @@ export const SlideCheckbox = memo(function SlideCheckbox({
         {status === 'checked' && (
           <>
             <SelectionRing />
-            <View className="absolute top-1.5 right-1.5 h-6 w-6 items-center justify-center rounded-full border-[1.5px] border-white bg-accent-fill">
+            <SlideBadge>
               <Icon icon={Check} color="on-accent" size={14} strokeWidth={3} />
-            </View>
+            </SlideBadge>
           </>
         )}
         {status === 'unchecked' && (

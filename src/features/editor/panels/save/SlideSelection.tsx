@@ -31,7 +31,7 @@ export function SlideSelection({
   setUncheckedIndexes,
   onUnlock,
 }: SlideSelectionProps): ReactNode {
-  const width = useSlideWidth(document.format, document.slideCount);
+  const width = useSlideWidth(document.format, document.slideCount, 0.2);
   const checkedIndexes = findSlideIndexes(statuses, 'checked');
   const isAllChecked = !statuses.includes('unchecked');
 

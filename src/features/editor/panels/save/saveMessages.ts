@@ -42,7 +42,8 @@ function describeError({ error, attemptedIndexes, savedIndexes }: SaveState): st
 }
 
 export function describeFailure(state: SaveState): string {
-  return `${describeError(state)} ${describeSavedSlides(state.savedIndexes)}`;
+  const advice = getErrorCode(state.error) === 'storage-full' ? ' Free up space to go on.' : '';
+  return `${describeError(state)} ${describeSavedSlides(state.savedIndexes)}${advice}`;
 }
 
 /** Returns what the user may want to fix before saving `slideIndexes`. */

@@ -80,7 +80,6 @@ export function ImageSearch({ kind, onDownloaded }: ImageSearchProps): ReactNode
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        disableFullscreenUI
         trailing={
           <>
             {state.isLoading && state.results.length === 0 && <Spinner />}

@@ -4,8 +4,8 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { PendingOverlay } from '@/components/PendingOverlay';
 import { SelectionRing } from '@/components/SelectionRing';
-import { Spinner } from '@/components/Spinner';
 import { Touchable } from '@/components/Touchable';
 import { SEARCH_KINDS } from '@/features/editor/panels/search/searchKinds';
 import { useEditor } from '@/features/editor/useEditor';
@@ -62,11 +62,11 @@ export function ResultTile({
     >
       <View
         className={mergeClassNames(
-          'flex-1 overflow-hidden rounded-thumbnail',
-          needsContrast ? 'bg-content-muted' : 'bg-control',
+          'flex-1 overflow-hidden rounded-thumbnail bg-control',
           isSticker ? 'p-2' : 'border border-separator'
         )}
       >
+        {needsContrast && <View className="absolute inset-0 bg-content-muted opacity-40" />}
         <Image
           accessibilityLabel=""
           source={source}
@@ -83,11 +83,7 @@ export function ResultTile({
             <Icon icon={ImageOff} color="content-muted" />
           </View>
         )}
-        {isPending && (
-          <View className="absolute inset-0 items-center justify-center bg-black/50">
-            <Spinner color="on-accent" />
-          </View>
-        )}
+        {isPending && <PendingOverlay />}
       </View>
       {isSelected && <SelectionRing />}
     </Touchable>

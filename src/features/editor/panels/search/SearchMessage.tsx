@@ -29,7 +29,7 @@ export function SearchMessage({
   const { emptyTitle, offlineMessage } = SEARCH_KINDS[kind];
   const contents = {
     offline: { icon: WifiOff, title: 'No connection', message: offlineMessage },
-    timeout: { icon: Hourglass, title: 'Slow connection', message: 'Search is taking too long.' },
+    timeout: { icon: Hourglass, title: 'Slow connection', message: 'Search took too long.' },
     unavailable: {
       icon: CloudAlert,
       title: 'Search unavailable',
@@ -47,7 +47,7 @@ export function SearchMessage({
     : { label: 'Show featured', onPress: onClear };
 
   if (isRow) {
-    const rowMessage = failure === 'unavailable' ? title : message;
+    const rowMessage = failure === 'unavailable' || failure === null ? title : message;
     return <Notice icon={icon} message={rowMessage} action={action} className="my-1" />;
   }
   return <EmptyState isCompact icon={icon} title={title} message={message} action={action} />;

@@ -1,14 +1,15 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollRow } from '@/components/ScrollRow';
+import { SkeletonGrid } from '@/components/SkeletonGrid';
 import type { Size } from '@/document/geometry';
 import type { DownloadedImage } from '@/document/searchEdits';
 import { usePanelContentWidth } from '@/features/editor/panels/Panel';
+import { SectionLabel } from '@/features/editor/panels/SectionLabel';
 import { ResultTile } from '@/features/editor/panels/search/ResultTile';
 import { SearchMessage } from '@/features/editor/panels/search/SearchMessage';
-import { SectionLabel } from '@/features/editor/panels/search/SectionLabel';
-import { SkeletonGrid } from '@/features/editor/panels/search/SkeletonGrid';
 import { SEARCH_KINDS } from '@/features/editor/panels/search/searchKinds';
 import { CELL_PADDING, TileCell } from '@/features/editor/panels/search/TileCell';
 import { useResultDownload } from '@/features/editor/panels/search/useResultDownload';
@@ -17,6 +18,8 @@ import { DEFAULT_QUERY, type SearchState } from '@/systems/searchSession';
 
 /** With the cells' own padding, it equals the panel's 16 pt gutter. */
 const LIST_PADDING = 16 - CELL_PADDING;
+/** In a low panel, smaller recent tiles leave the first results in view. */
+const SHORT_RECENT_SCALE = 0.65;
 
 // Legend List accepts these props only where it renders a native scroll view.
 const KEYBOARD_PROPS = Platform.select({
@@ -35,10 +38,14 @@ interface SearchResultsProps {
   onDownloaded(image: DownloadedImage): void;
 }
 
-function computeGrid(kind: SearchKind, width: number): { columnCount: number; cellSize: Size } {
+function computeGrid(
+  kind: SearchKind,
+  width: number,
+  scale = 1
+): { columnCount: number; cellSize: Size } {
   const { preferredCellWidth, tileAspectRatio } = SEARCH_KINDS[kind];
   const gridWidth = width + 2 * CELL_PADDING;
-  const columnCount = Math.max(Math.round(gridWidth / preferredCellWidth), 1);
+  const columnCount = Math.max(Math.round(gridWidth / (preferredCellWidth * scale)), 1);
   const cellWidth = gridWidth / columnCount;
   const tileHeight = Math.round((cellWidth - 2 * CELL_PADDING) / tileAspectRatio);
   return { columnCount, cellSize: { width: cellWidth, height: tileHeight + 2 * CELL_PADDING } };
@@ -64,7 +71,8 @@ export function SearchResults({
   const hasRecentRow = hasRecents && query === DEFAULT_QUERY && !isRecentGrid;
   const gridResults = isRecentGrid ? recents : results;
   const hasMessage = failure !== null || (!isLoading && results.length === 0);
-  const hasSkeleton = isLoading || failure === 'timeout';
+  const recentCellSize = isShort ? computeGrid(kind, width, SHORT_RECENT_SCALE).cellSize : cellSize;
+  const { bottom } = useSafeAreaInsets();
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: new content starts at the top.
   useEffect(() => {
@@ -84,7 +92,7 @@ export function SearchResults({
   }
 
   const messageProps = { kind, state, onRetry, onClear };
-  if (gridResults.length === 0 && !hasSkeleton && !isShort) {
+  if (gridResults.length === 0 && !isLoading && !isShort) {
     return <SearchMessage {...messageProps} />;
   }
 
@@ -97,7 +105,7 @@ export function SearchResults({
         <>
           <ScrollRow contentContainerClassName="px-3">
             {recents.map((result) => (
-              <TileCell key={result.id} size={cellSize}>
+              <TileCell key={result.id} size={recentCellSize}>
                 {renderTile(result, true)}
               </TileCell>
             ))}
@@ -125,12 +133,22 @@ export function SearchResults({
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          hasSkeleton ? <SkeletonGrid columnCount={columnCount} cellSize={cellSize} /> : null
+          isLoading ? (
+            <SkeletonGrid
+              columnCount={columnCount}
+              cellSize={cellSize}
+              cellPadding={CELL_PADDING}
+            />
+          ) : null
         }
         maintainVisibleContentPosition={false}
         {...KEYBOARD_PROPS}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingLeft: LIST_PADDING, paddingRight: LIST_PADDING }}
+        contentContainerStyle={{
+          paddingLeft: LIST_PADDING,
+          paddingRight: LIST_PADDING,
+          paddingBottom: bottom + 16,
+        }}
       />
     </View>
   );

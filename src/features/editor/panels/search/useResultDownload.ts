@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import type { DownloadedImage } from '@/document/searchEdits';
-import { SEARCH_KINDS } from '@/features/editor/panels/search/searchKinds';
 import { useSystems } from '@/hooks/useSystems';
 import type { SearchKind, SearchResult } from '@/services/SearchClient';
 import { getErrorCode } from '@/services/ServiceError';
@@ -17,7 +16,7 @@ function describeDownloadError(kind: SearchKind, error: unknown): string {
     case 'storage-full':
       return `There isn’t enough space to add this ${kind}.`;
     case 'offline':
-      return SEARCH_KINDS[kind].offlineMessage;
+      return `Connect to the internet to add this ${kind}.`;
     default:
       return `This ${kind} couldn’t be downloaded. Try again.`;
   }

@@ -11,6 +11,7 @@ import {
 import { MAX_BORDER_WIDTH_PT, MAX_CORNER_RADIUS_PT } from '@/document/limits';
 import type { PhotoFrame } from '@/document/schema';
 import { ApplyToAllButton } from '@/features/editor/panels/ApplyToAllButton';
+import { usePanelContentWidth } from '@/features/editor/panels/Panel';
 import { useEditor } from '@/features/editor/useEditor';
 
 const BORDER_STYLES = [
@@ -32,6 +33,7 @@ interface StyleControlsProps {
 
 export function StyleControls({ photo, onPreview, onOpenPicker }: StyleControlsProps): ReactNode {
   const { commitPreview } = useEditor();
+  const width = usePanelContentWidth();
   const { borderWidth, borderColor, borderStyle, cornerRadius, shadowIntensity } = photo;
 
   function commitValues(values: Partial<PhotoAppearance>): void {
@@ -56,6 +58,7 @@ export function StyleControls({ photo, onPreview, onOpenPicker }: StyleControlsP
         <SwatchRow
           label="Border color"
           color={borderColor}
+          width={width}
           onSelect={(color) => commitValues(getBorderColorValues(photo, color))}
           onOpenPicker={onOpenPicker}
         />

@@ -23,7 +23,7 @@ export function StylePanel(): ReactNode {
           isCompact
           icon={SquareRoundCorner}
           title="No photo selected"
-          message="Tap a photo to give it a border, round corners or a shadow."
+          message="Borders, round corners and shadows apply to the selected photo."
         />
       </Panel>
     );

@@ -34,7 +34,6 @@ export function CaptionField({ text, ...props }: CaptionFieldProps): ReactNode {
   return (
     <TextField
       multiline
-      disableFullscreenUI
       label="Text"
       placeholder={PLACEHOLDER_TEXT}
       value={text}

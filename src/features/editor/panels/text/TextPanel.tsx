@@ -1,7 +1,9 @@
 import { useValue } from '@legendapp/state/react';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { ColorPickerPanel } from '@/features/editor/panels/ColorPickerPanel';
-import { Panel, type PanelHandle } from '@/features/editor/panels/Panel';
+import { Panel } from '@/features/editor/panels/Panel';
+import type { PanelHandle } from '@/features/editor/panels/PanelScrollView';
 import { CaptionField } from '@/features/editor/panels/text/CaptionField';
 import { createTextSession } from '@/features/editor/panels/text/createTextSession';
 import {
@@ -25,6 +27,11 @@ export function TextPanel(): ReactNode {
   function openPicker(colorKey: ColorKey): void {
     setPickerKey(colorKey);
     setShouldFocusField(false);
+  }
+
+  function revealNextRows(): void {
+    Keyboard.dismiss();
+    panelRef.current?.revealNextRows();
   }
 
   const pickerColor = pickerKey && frame[pickerKey];
@@ -51,7 +58,7 @@ export function TextPanel(): ReactNode {
         textStyle={frame}
         session={session}
         onOpenPicker={openPicker}
-        onExpand={() => panelRef.current?.revealNextRows()}
+        onExpand={revealNextRows}
       />
     </Panel>
   );

@@ -4,13 +4,15 @@ import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { SwatchRow } from '@/components/color/SwatchRow';
+import { ScrollRow } from '@/components/ScrollRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SliderRow } from '@/components/SliderRow';
-import { SwitchRow } from '@/components/SwitchRow';
-import { Text } from '@/components/Text';
+import { ToggleChip } from '@/components/ToggleChip';
 import { INKS } from '@/document/inks';
 import { MAX_OUTLINE_WIDTH_PT, MAX_TEXT_SIZE_PT, MIN_TEXT_SIZE_PT } from '@/document/limits';
 import type { TextStyle } from '@/document/textEdits';
+import { usePanelContentWidth } from '@/features/editor/panels/Panel';
+import { SectionLabel } from '@/features/editor/panels/SectionLabel';
 import type { TextSession } from '@/features/editor/panels/text/createTextSession';
 import { FaceChips } from '@/features/editor/panels/text/FaceChips';
 import { ensureContrast } from '@/features/editor/panels/text/textContrast';
@@ -46,6 +48,7 @@ export function TextStyleControls({
   onExpand,
 }: TextStyleControlsProps): ReactNode {
   const { face, sizePt, color, align, outlineWidth, outlineColor, backingColor } = textStyle;
+  const width = usePanelContentWidth();
   const { previewStyle, commitStyle } = session;
   // Width 0 means no outline, but the slider must not vanish when it is dragged there.
   const [isWidthSliderInUse, setIsWidthSliderInUse] = useState(false);
@@ -76,19 +79,13 @@ export function TextStyleControls({
 
   function renderSwatchRow(colorKey: ColorKey, selectedColor: string): ReactNode {
     return (
-      <>
-        {colorKey !== 'color' && (
-          <Text aria-hidden variant="caption" isMuted>
-            {COLOR_LABELS[colorKey]}
-          </Text>
-        )}
-        <SwatchRow
-          label={COLOR_LABELS[colorKey]}
-          color={selectedColor}
-          onSelect={(value) => commitStyle({ [colorKey]: value })}
-          onOpenPicker={() => onOpenPicker(colorKey)}
-        />
-      </>
+      <SwatchRow
+        label={COLOR_LABELS[colorKey]}
+        color={selectedColor}
+        width={width}
+        onSelect={(value) => commitStyle({ [colorKey]: value })}
+        onOpenPicker={() => onOpenPicker(colorKey)}
+      />
     );
   }
 
@@ -104,18 +101,32 @@ export function TextStyleControls({
         onCommit={(value) => commitStyle({ sizePt: value })}
       />
       {renderSwatchRow('color', color)}
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <ScrollRow contentContainerClassName="grow items-center gap-1.5 px-4 pt-1">
         <SegmentedControl
           isContentSized
           label="Alignment"
+          className="mr-auto"
           options={ALIGNMENTS}
           value={align}
           onChange={(value) => commitStyle({ align: value })}
         />
-        <SwitchRow label="Outline" isOn={hasOutline} onChange={toggleOutline} />
-      </View>
+        <ToggleChip label="Outline" isOn={hasOutline} onChange={toggleOutline} />
+        <ToggleChip label="Backing" isOn={backingColor !== null} onChange={toggleBacking} />
+        <ToggleChip
+          label="Shadow"
+          isOn={textStyle.hasShadow}
+          onChange={(hasShadow) => commitStyle({ hasShadow })}
+        />
+      </ScrollRow>
+      {backingColor !== null && (
+        <View>
+          <SectionLabel label="Backing" />
+          {renderSwatchRow('backingColor', backingColor)}
+        </View>
+      )}
       {hasOutline && (
         <View>
+          <SectionLabel label="Outline" />
           <SliderRow
             label="Width"
             value={outlineWidth}
@@ -127,15 +138,6 @@ export function TextStyleControls({
           {renderSwatchRow('outlineColor', outlineColor)}
         </View>
       )}
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <SwitchRow label="Backing" isOn={backingColor !== null} onChange={toggleBacking} />
-        <SwitchRow
-          label="Shadow"
-          isOn={textStyle.hasShadow}
-          onChange={(hasShadow) => commitStyle({ hasShadow })}
-        />
-      </View>
-      {backingColor !== null && renderSwatchRow('backingColor', backingColor)}
     </View>
   );
 }
