@@ -8,7 +8,8 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  /** Null where there is no room for one. */
+  icon: LucideIcon | null;
   title: string;
   message: string;
   action?: { label: string; onPress(): void };
@@ -33,14 +34,16 @@ export function EmptyState({
         !isSmall && 'pb-20'
       )}
     >
-      <View
-        className={mergeClassNames(
-          'items-center justify-center rounded-full bg-control',
-          isSmall ? 'mb-3 h-14 w-14' : 'mb-6 h-24 w-24'
-        )}
-      >
-        <Icon icon={icon} color="content-muted" size={isSmall ? 24 : 40} strokeWidth={1.5} />
-      </View>
+      {icon && (
+        <View
+          className={mergeClassNames(
+            'items-center justify-center rounded-full bg-control',
+            isSmall ? 'mb-3 h-14 w-14' : 'mb-6 h-24 w-24'
+          )}
+        >
+          <Icon icon={icon} color="content-muted" size={isSmall ? 24 : 40} strokeWidth={1.5} />
+        </View>
+      )}
       <Text
         role="heading"
         variant={isSmall ? 'subheading' : 'heading'}

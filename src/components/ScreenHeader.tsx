@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
 
 const LEADING_BUTTONS = {
   back: { icon: ChevronLeft, label: 'Back', iconSize: 26 },
@@ -12,6 +13,8 @@ const LEADING_BUTTONS = {
 
 interface ScreenHeaderProps {
   leading?: keyof typeof LEADING_BUTTONS;
+  /** Centered on the screen. */
+  title?: string;
   /** Centered between the buttons. */
   children?: ReactNode;
   trailing?: ReactNode;
@@ -21,6 +24,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   leading = 'back',
+  title,
   children,
   trailing,
   onLeave,
@@ -28,6 +32,16 @@ export function ScreenHeader({
   const navigation = useNavigation();
   return (
     <View className="min-h-14 flex-row items-center px-2">
+      {title !== undefined && (
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-24 inset-y-0 items-center justify-center"
+        >
+          <Text role="heading" variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
+            {title}
+          </Text>
+        </View>
+      )}
       <IconButton {...LEADING_BUTTONS[leading]} onPress={onLeave ?? navigation.goBack} />
       <View className="flex-1 flex-row items-center justify-center">{children}</View>
       <View className="min-w-11 flex-row items-center justify-end">{trailing}</View>

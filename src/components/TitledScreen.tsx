@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
 import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { useToastInset } from '@/hooks/useToastInset';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -29,13 +28,7 @@ export function TitledScreen({
   useToastInset(Math.max(footerSize?.height ?? 0, bottom));
   return (
     <Screen>
-      <ScreenHeader trailing={headerAction}>
-        {isShort && (
-          <Text role="heading" variant="heading" className="flex-1">
-            {title}
-          </Text>
-        )}
-      </ScreenHeader>
+      <ScreenHeader title={isShort ? title : undefined} trailing={headerAction} />
       {children}
       <View onLayout={handleFooterLayout}>{footer}</View>
     </Screen>

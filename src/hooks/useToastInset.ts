@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSystems } from '@/hooks/useSystems';
 
-/** While the screen has the focus, a phone shows toasts `inset` points above its bottom edge. */
+/** While the screen has the focus, toasts show `inset` points above its bottom edge. */
 export function useToastInset(inset: number): void {
   const { toastInset$ } = useSystems().feedback;
   useFocusEffect(

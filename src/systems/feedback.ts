@@ -48,7 +48,7 @@ type Overlay =
 
 export interface FeedbackStore {
   toast$: ObservablePrimitive<ToastRequest | null>;
-  /** A phone shows toasts this far above its bottom edge or, for null, below the header. */
+  /** Toasts show this far above the window's bottom edge or, for null, at its top. */
   toastInset$: ObservablePrimitive<{ bottom: number } | null>;
   overlay$: ObservablePrimitive<Overlay | null>;
   showToast(request: ToastRequest): void;

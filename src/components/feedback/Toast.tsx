@@ -30,21 +30,21 @@ interface ToastProps {
   onDismiss(): void;
 }
 
-/** A wide window has room in its header. A phone's screen chooses the top or the bottom. */
+/** Unless the screen asks for the bottom, a toast is in a wide header or below a narrow one. */
 function useToastPosition(keyboardHeight: number): ViewStyle {
   const { isShort, widthClass } = useWindowLayout();
-  const { top, left } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const inset = useValue(useSystems().feedback.toastInset$);
+  const centered = { left: left + 16, right: right + 16, alignItems: 'center' } as const;
+  if (inset) {
+    return { ...centered, bottom: Math.max(inset.bottom, keyboardHeight) + 12 };
+  }
   if (isShort) {
-    return { top: top + 4, left: left + 52, width: 420, alignItems: 'flex-start' };
+    return { top: top + 4, left: left + 44, width: 400, alignItems: 'flex-start' };
   }
-  if (widthClass !== 'compact') {
-    return { top: top + 4, left: 148, right: 148, alignItems: 'center' };
-  }
-  const edge = inset
-    ? { bottom: Math.max(inset.bottom, keyboardHeight) + 12 }
-    : { top: top + HEADER_HEIGHT };
-  return { ...edge, left: 16, right: 16, alignItems: 'center' };
+  return widthClass === 'compact'
+    ? { ...centered, top: top + HEADER_HEIGHT }
+    : { ...centered, top: top + 4, left: 148, right: 148 };
 }
 
 export function Toast({ request, keyboardHeight, onDismiss }: ToastProps): ReactNode {
@@ -65,7 +65,7 @@ export function Toast({ request, keyboardHeight, onDismiss }: ToastProps): React
         role="status"
         initial={{ opacity: 0, y: -12 }}
         animate={{ opacity: 1, y: 0 }}
-        className="min-h-12 max-w-full flex-row items-center rounded-sheet border border-separator bg-surface-raised pr-2 pl-4"
+        className="min-h-12 max-w-full flex-row items-center rounded-card border border-separator bg-surface-raised pr-2 pl-4"
         style={FLOATING_SHADOW}
       >
         <Icon {...TONE_ICONS[tone]} size={20} />

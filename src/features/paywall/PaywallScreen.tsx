@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { LegalLinks } from '@/components/LegalLinks';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
 import { clampValue } from '@/document/geometry';
 import { PaywallSlides } from '@/features/paywall/PaywallSlides';
 import { ProBenefits } from '@/features/paywall/ProBenefits';
@@ -18,7 +17,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { mergeClassNames } from '@/utils/mergeClassNames';
 
-const MIN_SLIDE_HEIGHT = 64;
+const MIN_SLIDE_HEIGHT = 82;
 const MAX_SLIDE_HEIGHT = 240;
 /** Below this safe-area height, the headline takes one line. */
 const COMPACT_HEIGHT = 700;
@@ -54,6 +53,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     <Screen>
       <ScreenHeader
         leading="close"
+        title="Frieze Pro"
         trailing={
           <Button
             label="Restore"
@@ -64,11 +64,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             onPress={purchase.restorePurchases}
           />
         }
-      >
-        <Text variant="subheading" className="ml-7">
-          Frieze Pro
-        </Text>
-      </ScreenHeader>
+      />
       <ScrollView contentContainerClassName="grow items-center justify-center">
         <View
           className={mergeClassNames(

@@ -39,14 +39,8 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>): Reac
 
   return (
     <Screen>
-      <ScreenHeader leading="close">
-        {hasAlbums ? (
-          <AlbumMenu browser={browser} />
-        ) : (
-          <Text role="heading" variant="subheading">
-            Choose photos
-          </Text>
-        )}
+      <ScreenHeader leading="close" title={hasAlbums ? undefined : 'Choose photos'}>
+        {hasAlbums && <AlbumMenu browser={browser} />}
       </ScreenHeader>
       <View pointerEvents={isBuilding ? 'none' : 'auto'} className="flex-1">
         <PhotoGrid

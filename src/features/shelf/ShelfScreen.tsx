@@ -44,7 +44,7 @@ export function ShelfScreen({ navigation }: ScreenProps<'Shelf'>): ReactNode {
         <EmptyState
           icon={Inbox}
           title="Your Shelf is empty"
-          message="In any app, tap Share on a photo and choose Frieze. It waits here until you use it."
+          message="In any app, tap Share on a photo and choose Frieze. It waits here for you."
           action={{ label: 'Choose from library', onPress: openPicker }}
         />
       </TitledScreen>

@@ -9,7 +9,7 @@ import { changeFormat } from '@/document/formatEdits';
 import type { Project } from '@/document/schema';
 
 const OFFER = 'Show the whole panorama?';
-const FACE_HINT = 'A face is split between slides 1 and 2.';
+const FACE_HINT = 'A face is split between slides 1 and 2. Drag its photo to one side.';
 
 function buildPanorama(): Project {
   return buildFromSources([getSampleSource('panorama-sunset.jpg')]);
@@ -49,6 +49,23 @@ describe('whole panorama offer', () => {
     await renderEditor(buildLandscapes(1));
 
     expect(screen.queryByText(OFFER)).toBeNull();
+  });
+});
+
+describe('close-up offer', () => {
+  it('drops the slides that the photo does not fill', async () => {
+    const faceBoxes = [{ x: 0.3, y: 0.05, w: 0.4, h: 0.9 }];
+    await renderEditor(buildFromSources([addFaces(createPhotoSource(), faceBoxes)]));
+
+    await pressButton('Use 1 slide');
+
+    expect(screen.getByText('1 slide · 4:5')).toBeOnTheScreen();
+  });
+
+  it('is absent when the photo spans every slide', async () => {
+    await renderEditor(buildLandscapes(1));
+
+    expect(screen.queryByText(/close-up/)).toBeNull();
   });
 });
 

@@ -63,7 +63,7 @@ export function useLayoutHint(): NoticeProps | null {
   if (closeUpSlideCount !== null && !isOfferDismissed) {
     return {
       icon: ScanFace,
-      message: 'Any wider would cut a face.',
+      message: `This close-up fills ${formatCount(closeUpSlideCount, 'slide')}.`,
       action: {
         label: `Use ${formatCount(closeUpSlideCount, 'slide')}`,
         onPress: () => applyEdit((project) => changeSlideCount(project, closeUpSlideCount)),

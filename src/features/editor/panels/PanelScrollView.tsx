@@ -1,6 +1,7 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { EdgeFade } from '@/components/EdgeFade';
+import { useIsScrolled } from '@/hooks/useIsScrolled';
 
 export interface PanelHandle {
   /** Scrolls to the end once the content has grown. */
@@ -17,7 +18,7 @@ interface PanelScrollViewProps {
 export function PanelScrollView({ ref, isHeightFixed, children }: PanelScrollViewProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const isRevealPending = useRef(false);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const [isScrolled, handleScroll] = useIsScrolled();
 
   useImperativeHandle(ref, () => ({
     revealNextRows() {
@@ -42,7 +43,7 @@ export function PanelScrollView({ ref, isHeightFixed, children }: PanelScrollVie
         scrollEventThrottle={32}
         contentContainerClassName="grow gap-2 px-4 pt-1 pb-4"
         onContentSizeChange={handleContentSizeChange}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 4)}
+        onScroll={handleScroll}
       >
         {children}
       </ScrollView>

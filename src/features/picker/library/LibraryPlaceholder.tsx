@@ -3,7 +3,6 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import type { ComponentProps, ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
 import { useAccessActions } from '@/features/picker/library/useAccessActions';
 import { useSystems } from '@/hooks/useSystems';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -74,10 +73,10 @@ export function LibraryPlaceholder({ browser, isCompact }: LibraryPlaceholderPro
     };
   }
 
-  if (hasShelfItems && (isShort || isCompact)) {
-    const { icon, title, message, action } = getContent();
-    return <Notice icon={icon} message={`${title}. ${message}`} action={action} className="m-4" />;
-  }
+  const { icon, ...content } = getContent();
   const isCrowded = hasShelfItems && height < MIN_HEIGHT_WITH_SHELF;
-  return <EmptyState {...getContent()} isCompact={isCompact || isCrowded} />;
+  const hasIcon = !(isCrowded && (isShort || isCompact));
+  return (
+    <EmptyState {...content} icon={hasIcon ? icon : null} isCompact={isCompact || isCrowded} />
+  );
 }

@@ -22,7 +22,7 @@ const TABS = [
   { value: 'search', label: 'Search' },
 ] as const;
 /** The same for every tab, so that the tabs stay under the finger. */
-const PANEL_HEIGHT = 420;
+const PANEL_HEIGHT = 404;
 
 export function BackgroundPanel(): ReactNode {
   const editor = useEditor();

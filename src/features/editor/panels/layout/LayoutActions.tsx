@@ -15,6 +15,7 @@ import {
   incrementSlideCount,
 } from '@/layout/slideCountEdits';
 import { formatCount } from '@/utils/formatCount';
+import { mergeClassNames } from '@/utils/mergeClassNames';
 
 /** In a narrower title row, the stepper shows the count without its unit. */
 const MIN_WIDTH_WITH_UNIT = 340;
@@ -32,7 +33,12 @@ export function LayoutActions({ isCompact = false }: { isCompact?: boolean }): R
     onPress: () => applyEdit(shuffleLayout),
   };
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-1">
+    <View
+      className={mergeClassNames(
+        'flex-row flex-wrap items-center justify-between gap-1',
+        isCompact && 'my-1'
+      )}
+    >
       <Stepper
         valueText={hasUnit ? formatCount(slideCount, 'slide') : String(slideCount)}
         decrement={{

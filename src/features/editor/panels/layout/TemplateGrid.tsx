@@ -15,7 +15,7 @@ import { createRange } from '@/utils/createRange';
 const TWO_ROWS = { rowCount: 2, thumbnailHeight: 52 };
 const ONE_ROW = { rowCount: 1, thumbnailHeight: 136 };
 /** Leaves the sliders in view in a low panel. */
-const LOW_ROW = { rowCount: 1, thumbnailHeight: 64 };
+const LOW_ROW = { rowCount: 1, thumbnailHeight: 56 };
 /** A narrower canvas would give thumbnails too small to read in two rows. */
 const MIN_TWO_ROW_ASPECT = 1.3;
 

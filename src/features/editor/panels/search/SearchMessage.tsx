@@ -14,6 +14,7 @@ interface SearchMessageProps {
   state: SearchState;
   /** A row above tiles, rather than the panel's only content. */
   isRow?: boolean;
+  hasIcon?: boolean;
   onRetry(): void;
   onClear(): void;
 }
@@ -23,6 +24,7 @@ export function SearchMessage({
   kind,
   state: { failure, query },
   isRow = false,
+  hasIcon = true,
   onRetry,
   onClear,
 }: SearchMessageProps): ReactNode {
@@ -47,8 +49,16 @@ export function SearchMessage({
     : { label: 'Show featured', onPress: onClear };
 
   if (isRow) {
-    const rowMessage = failure === 'unavailable' || failure === null ? title : message;
+    const rowMessage = failure === 'unavailable' ? title : message;
     return <Notice icon={icon} message={rowMessage} action={action} className="my-1" />;
   }
-  return <EmptyState isCompact icon={icon} title={title} message={message} action={action} />;
+  return (
+    <EmptyState
+      isCompact
+      icon={hasIcon ? icon : null}
+      title={title}
+      message={message}
+      action={action}
+    />
+  );
 }

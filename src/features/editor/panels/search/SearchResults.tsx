@@ -2,17 +2,18 @@ import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EdgeFade } from '@/components/EdgeFade';
 import { ScrollRow } from '@/components/ScrollRow';
 import { SkeletonGrid } from '@/components/SkeletonGrid';
-import type { Size } from '@/document/geometry';
 import type { DownloadedImage } from '@/document/searchEdits';
 import { usePanelContentWidth } from '@/features/editor/panels/Panel';
 import { SectionLabel } from '@/features/editor/panels/SectionLabel';
+import { computeGrid } from '@/features/editor/panels/search/computeGrid';
 import { ResultTile } from '@/features/editor/panels/search/ResultTile';
 import { SearchMessage } from '@/features/editor/panels/search/SearchMessage';
-import { SEARCH_KINDS } from '@/features/editor/panels/search/searchKinds';
 import { CELL_PADDING, TileCell } from '@/features/editor/panels/search/TileCell';
 import { useResultDownload } from '@/features/editor/panels/search/useResultDownload';
+import { useIsScrolled } from '@/hooks/useIsScrolled';
 import type { SearchKind, SearchResult } from '@/services/SearchClient';
 import { DEFAULT_QUERY, type SearchState } from '@/systems/searchSession';
 
@@ -29,26 +30,13 @@ const KEYBOARD_PROPS = Platform.select({
 interface SearchResultsProps {
   kind: SearchKind;
   state: SearchState;
-  /** True when there is room for a message only as a row. */
+  /** True in a low panel. */
   isShort: boolean;
   /** Scrolls with the results. */
   leadingContent: ReactNode;
   onRetry(): void;
   onClear(): void;
   onDownloaded(image: DownloadedImage): void;
-}
-
-function computeGrid(
-  kind: SearchKind,
-  width: number,
-  scale = 1
-): { columnCount: number; cellSize: Size } {
-  const { preferredCellWidth, tileAspectRatio } = SEARCH_KINDS[kind];
-  const gridWidth = width + 2 * CELL_PADDING;
-  const columnCount = Math.max(Math.round(gridWidth / (preferredCellWidth * scale)), 1);
-  const cellWidth = gridWidth / columnCount;
-  const tileHeight = Math.round((cellWidth - 2 * CELL_PADDING) / tileAspectRatio);
-  return { columnCount, cellSize: { width: cellWidth, height: tileHeight + 2 * CELL_PADDING } };
 }
 
 /** The grid of results, or the state that replaces it. After a failure it offers the recents. */
@@ -64,6 +52,7 @@ export function SearchResults({
   const { query, isLoading, failure, results, recents } = state;
   const { pendingId, chooseResult } = useResultDownload(kind, onDownloaded);
   const listRef = useRef<LegendListRef>(null);
+  const [isScrolled, handleScroll] = useIsScrolled();
   const width = usePanelContentWidth();
   const { columnCount, cellSize } = computeGrid(kind, width);
   const hasRecents = recents.length > 0;
@@ -92,8 +81,8 @@ export function SearchResults({
   }
 
   const messageProps = { kind, state, onRetry, onClear };
-  if (gridResults.length === 0 && !isLoading && !isShort) {
-    return <SearchMessage {...messageProps} />;
+  if (gridResults.length === 0 && !isLoading) {
+    return <SearchMessage hasIcon={!isShort} {...messageProps} />;
   }
 
   const header = (
@@ -144,12 +133,14 @@ export function SearchResults({
         maintainVisibleContentPosition={false}
         {...KEYBOARD_PROPS}
         showsVerticalScrollIndicator={false}
+        onScroll={handleScroll}
         contentContainerStyle={{
           paddingLeft: LIST_PADDING,
           paddingRight: LIST_PADDING,
           paddingBottom: bottom + 16,
         }}
       />
+      {isScrolled && <EdgeFade edge="top" />}
     </View>
   );
 }

@@ -101,7 +101,7 @@ export function TextStyleControls({
         onCommit={(value) => commitStyle({ sizePt: value })}
       />
       {renderSwatchRow('color', color)}
-      <ScrollRow contentContainerClassName="grow items-center gap-1.5 px-4 pt-1">
+      <ScrollRow contentContainerClassName="grow items-center gap-1 px-4 pt-1">
         <SegmentedControl
           isContentSized
           label="Alignment"
