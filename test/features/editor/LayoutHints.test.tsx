@@ -65,8 +65,17 @@ describe('close-up offer', () => {
   it('is absent when the photo spans every slide', async () => {
     await renderEditor(buildLandscapes(1));
 
-    expect(screen.queryByText(/close-up/)).toBeNull();
+    expect(screen.queryByText('Drop the blurred slides?')).toBeNull();
   });
+});
+
+it('offers fewer slides when a row of faces leaves no room for a divider', async () => {
+  const faceBoxes = [0, 1, 2, 3].map((index) => ({ x: 0.02 + index / 4, y: 0.4, w: 0.21, h: 0.2 }));
+  await renderEditor(buildFromSources([addFaces(createPhotoSource(), faceBoxes)]));
+
+  await pressButton('Use 2 slides');
+
+  expect(screen.getByText('2 slides · 4:5')).toBeOnTheScreen();
 });
 
 describe('refit offer', () => {

@@ -7,8 +7,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { PhotoFrame } from '@/document/schema';
 import { ServiceError } from '@/services/ServiceError';
 
-/** Opens the sheet on three slides, with one photo across the first two. */
-async function openSaveSheet(
+/** Opens three slides, with one photo across the first two. */
+async function openEditor(
   entitlement: 'none' | 'yearly',
   overrides: Partial<PhotoFrame> = {}
 ): Promise<FakeServices> {
@@ -16,6 +16,11 @@ async function openSaveSheet(
   services.billing.setEntitlement(entitlement);
   const frames = [createPhotoFrame({ x: 1, width: 0.5, height: 0.5, ...overrides })];
   await renderEditor(createProject({ frames }), services);
+  return services;
+}
+
+async function openSaveSheet(...settings: Parameters<typeof openEditor>): Promise<FakeServices> {
+  const services = await openEditor(...settings);
   await pressButton('Save');
   await screen.findByText('1080 × 1350 · no watermark');
   return services;
@@ -106,8 +111,9 @@ it.each([
   ['cloud-only', /^A photo on slides 1 and 2 is only in iCloud/],
   ['unsupported-file', /^A photo on slides 1 and 2 can’t be opened/],
 ] as const)('names the slides of a photo that fails with %s', async (code, expectedMessage) => {
-  const { photoDecoder } = await openSaveSheet('yearly');
+  const { photoDecoder } = await openEditor('yearly');
   photoDecoder.getInfo = () => Promise.reject(new ServiceError(code, 'unreadable'));
+  await pressButton('Save');
 
   await pressButton('Save to library');
 

@@ -6,14 +6,16 @@ import type { NoticeProps } from '@/components/Notice';
 import type { Project } from '@/document/schema';
 import { useEditor } from '@/features/editor/useEditor';
 import { useSystems } from '@/hooks/useSystems';
-import {
-  findCloseUpSlideCount,
-  findDividedFaces,
-  findWholePanoramaSlideCount,
-  hasFaceCutByTemplate,
-} from '@/layout/hints';
+import { findDividedFaces, hasFaceCutByTemplate } from '@/layout/hints';
 import { changeSlideCount } from '@/layout/slideCountEdits';
+import { findSlideCountOffer, type SlideCountOffer } from '@/layout/slideCountOffer';
 import { formatCount } from '@/utils/formatCount';
+
+const OFFER_NOTICES: Record<SlideCountOffer['reason'], NoticeProps> = {
+  cutPanorama: { icon: MoveHorizontal, message: 'Show the whole panorama?' },
+  dividedFace: { icon: ScanFace, message: 'Keep every face whole?' },
+  closeUp: { icon: ScanFace, message: 'Drop the blurred slides?' },
+};
 
 function listDividedFrameIds(project: Project): string[] {
   return findDividedFaces(project).map(({ frameId }) => frameId);
@@ -29,8 +31,7 @@ export function useLayoutHint(): NoticeProps | null {
   const [ignoredFrameIds, setIgnoredFrameIds] = useState(() =>
     listDividedFrameIds(project$.peek())
   );
-  const panoramaSlideCount = useValue(() => findWholePanoramaSlideCount(project$.get()));
-  const closeUpSlideCount = useValue(() => findCloseUpSlideCount(project$.get()));
+  const offer = useValue(() => findSlideCountOffer(project$.get()));
   const isHidden = useValue(() => activePanel$.get() !== null || mode$.get() === 'crop');
   const hasCutFace = useValue(() => hasFaceCutByTemplate(project$.get()));
   const dividedSlideIndex = useValue(
@@ -39,35 +40,24 @@ export function useLayoutHint(): NoticeProps | null {
         ?.slideIndex
   );
 
-  function showWholePanorama(slideCount: number): void {
+  function acceptOffer({ reason, slideCount }: SlideCountOffer): void {
     applyEdit((project) => changeSlideCount(project, slideCount));
     showAllSlides();
-    const message = `The whole panorama now spans ${slideCount} slides`;
-    feedback.showToast({ message, tone: 'success' });
+    setIsOfferDismissed(true);
+    if (reason === 'cutPanorama') {
+      const message = `The whole panorama now spans ${slideCount} slides`;
+      feedback.showToast({ message, tone: 'success' });
+    }
   }
 
   if (isHidden) {
     return null;
   }
-  if (panoramaSlideCount !== null && !isOfferDismissed) {
+  if (offer && !isOfferDismissed) {
+    const label = `Use ${formatCount(offer.slideCount, 'slide')}`;
     return {
-      icon: MoveHorizontal,
-      message: 'Show the whole panorama?',
-      action: {
-        label: `Use ${panoramaSlideCount} slides`,
-        onPress: () => showWholePanorama(panoramaSlideCount),
-      },
-      onDismiss: () => setIsOfferDismissed(true),
-    };
-  }
-  if (closeUpSlideCount !== null && !isOfferDismissed) {
-    return {
-      icon: ScanFace,
-      message: `This close-up fills ${formatCount(closeUpSlideCount, 'slide')}.`,
-      action: {
-        label: `Use ${formatCount(closeUpSlideCount, 'slide')}`,
-        onPress: () => applyEdit((project) => changeSlideCount(project, closeUpSlideCount)),
-      },
+      ...OFFER_NOTICES[offer.reason],
+      action: { label, onPress: () => acceptOffer(offer) },
       onDismiss: () => setIsOfferDismissed(true),
     };
   }

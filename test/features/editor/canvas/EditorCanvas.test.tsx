@@ -53,6 +53,17 @@ describe('a screen reader', () => {
   });
 });
 
+it('opens the Background panel from the notice of a missing background', async () => {
+  const size = { sourceWidth: 600, sourceHeight: 400 };
+  const background = { type: 'photo', value: 'library://deleted.jpg', blur: 0, ...size } as const;
+  await renderEditor(createProject({ background }));
+  await screen.findByText('The background photo is missing.');
+
+  await pressButton('Change');
+
+  expect(await screen.findByRole('heading', { name: 'Background' })).toBeOnTheScreen();
+});
+
 describe('a photo that cannot be read', () => {
   async function renderFailingPhoto(code: ServiceError['code']): Promise<void> {
     const services = await createSampleServices();

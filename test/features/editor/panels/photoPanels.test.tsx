@@ -5,7 +5,7 @@ import { renderEditor } from '@test/renderApp';
 import { CORRUPT_FILE } from '@test/samplePhotos';
 import { pressButton } from '@test/screenActions';
 import { createSampleServices } from '@test/seededServices';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createRange } from '@/utils/createRange';
 
 const FULL_PROJECT = createProject({
@@ -32,6 +32,25 @@ describe('Add photo', () => {
     await pressPhotos([1]);
 
     expect(await screen.findByRole('button', { name: /^Photo 1, slide 3/ })).toBeOnTheScreen();
+  });
+
+  it('asks before it adds a photo that arrives after a later edit', async () => {
+    const { subjectDetector } = await renderEditor(createProject());
+    let finishDetection = (): void => {};
+    subjectDetector.detectSubjects = () =>
+      new Promise((resolve) => {
+        finishDetection = () => resolve({ faceBoxes: [], salientBox: null });
+      });
+    const detectSubjects = jest.spyOn(subjectDetector, 'detectSubjects');
+    await pressButton('Add photo');
+    await pressPhotos([1]);
+    await waitFor(() => expect(detectSubjects).toHaveBeenCalled());
+    await pressButton('Done');
+    await pressButton('Add slide');
+
+    finishDetection();
+
+    expect(await screen.findByRole('button', { name: 'Use it' })).toBeOnTheScreen();
   });
 
   it('shows a message instead of the grid at the limit', async () => {
