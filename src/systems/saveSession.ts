@@ -22,6 +22,7 @@ export interface SaveSession {
   state$: ObservablePrimitive<SaveState>;
   /** Starts encoding the unlocked slides, so that saving them only has to write the files. */
   prepareSlides(): void;
+  /** Does nothing once a save has started. */
   discardPreparedSlides(): void;
   /** Skips slides that are locked or already saved, and does nothing while a save is running. */
   saveSlides(slideIndexes: number[]): Promise<void>;
@@ -46,7 +47,8 @@ export function createSaveSession(
   });
   let controller = new AbortController();
   let captureTimeMs = 0;
-  let preparedEncoding: SlideEncoding | null = null;
+  /** The latest encoding. The next one starts after it has released its bitmaps. */
+  let encoding: SlideEncoding | null = null;
 
   function updateState(changes: Partial<SaveState>): void {
     state$.set({ ...state$.peek(), ...changes });
@@ -74,27 +76,22 @@ export function createSaveSession(
 
   function prepareSlides(): void {
     if (state$.peek().status === 'idle' && !controller.signal.aborted) {
-      preparedEncoding ??= startSlideEncoding(
-        systems,
-        editor.project$.peek(),
-        getUnlockedIndexes()
-      );
+      encoding ??= startSlideEncoding(systems, editor.project$.peek(), getUnlockedIndexes());
     }
   }
 
-  async function takeEncoding(slideIndexes: number[]): Promise<SlideEncoding> {
+  async function reuseOrStartEncoding(slideIndexes: number[]): Promise<SlideEncoding> {
     const document = editor.project$.peek();
-    const prepared = preparedEncoding;
-    preparedEncoding = null;
     if (
-      prepared?.document === document &&
-      hasSameItems(prepared.slideIndexes, slideIndexes) &&
-      !prepared.hasFailed()
+      encoding?.document === document &&
+      hasSameItems(encoding.slideIndexes, slideIndexes) &&
+      encoding.isUsable()
     ) {
-      return prepared;
+      return encoding;
     }
-    await prepared?.stopEncoding();
-    return startSlideEncoding(systems, document, slideIndexes);
+    await encoding?.stopEncoding();
+    encoding = startSlideEncoding(systems, document, slideIndexes);
+    return encoding;
   }
 
   async function saveSlides(requestedIndexes: number[]): Promise<void> {
@@ -109,7 +106,7 @@ export function createSaveSession(
     updateState({ status: 'saving', attemptedIndexes: slideIndexes, error: null });
     try {
       await editor.flushAutosave();
-      await writeSlides(systems.services, await takeEncoding(slideIndexes), {
+      await writeSlides(systems.services, await reuseOrStartEncoding(slideIndexes), {
         signal: controller.signal,
         getNextCaptureTime,
         onSlideSaved: markSlideSaved,
@@ -121,13 +118,14 @@ export function createSaveSession(
   }
 
   function discardPreparedSlides(): void {
-    void preparedEncoding?.stopEncoding();
-    preparedEncoding = null;
+    if (state$.peek().status === 'idle') {
+      void encoding?.stopEncoding();
+    }
   }
 
   function cancelSave(): void {
     controller.abort();
-    discardPreparedSlides();
+    void encoding?.stopEncoding();
   }
 
   return { state$, prepareSlides, discardPreparedSlides, saveSlides, cancelSave };

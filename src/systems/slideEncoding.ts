@@ -11,7 +11,8 @@ export interface SlideEncoding {
   slideIndexes: number[];
   /** In the order of `slideIndexes`. After a failure or a stop, the remaining ones reject. */
   jpegPromises: Promise<Uint8Array>[];
-  hasFailed(): boolean;
+  /** False after a failure or a stop. */
+  isUsable(): boolean;
   /** Skips the slides that have not started, and resolves once every bitmap is released. */
   stopEncoding(): Promise<void>;
 }
@@ -55,7 +56,7 @@ export function startSlideEncoding(
     document,
     slideIndexes,
     jpegPromises,
-    hasFailed: () => hasFailed,
+    isUsable: () => !hasFailed && !isStopped,
     stopEncoding() {
       isStopped = true;
       // Before the first slide nothing is held, and reading headers can take a download's time.

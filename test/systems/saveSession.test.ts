@@ -78,6 +78,14 @@ it('finishes a running save when the subscription lapses', async () => {
   expect(await getSavedSlideNumbers()).toEqual([1, 2, 3]);
 });
 
+it('finishes a running save when prepared slides are discarded', async () => {
+  runDuringFirstWrite(session.discardPreparedSlides);
+
+  await session.saveSlides([0, 1, 2]);
+
+  expect(await getSavedSlideNumbers()).toEqual([1, 2, 3]);
+});
+
 it('ignores a second request while saving', async () => {
   await Promise.all([session.saveSlides([0]), session.saveSlides([0])]);
 
