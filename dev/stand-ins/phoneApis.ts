@@ -2,6 +2,7 @@ import { Roboto_400Regular } from '@expo-google-fonts/roboto/400Regular';
 import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { Roboto_600SemiBold } from '@expo-google-fonts/roboto/600SemiBold';
 import { Asset } from 'expo-asset';
+import { installTrackpad } from './browserTrackpad';
 import { installDragScrollLock } from './dragScrollLock';
 
 const SYSTEM_FONT_ASSETS = {
@@ -21,6 +22,7 @@ export async function installPhoneApis(): Promise<void> {
     }
   });
   installDragScrollLock();
+  installTrackpad();
   await Promise.all(
     Object.entries(SYSTEM_FONT_ASSETS).map(async ([weight, asset]) => {
       const fontFace = new FontFace('Roboto', `url("${Asset.fromModule(asset).uri}")`, { weight });
