@@ -32,6 +32,12 @@ const SELECTED_NAMES = process.env.VARIANTS?.split(',');
 
 type CaptureScreen = (fileName: string) => Promise<void>;
 
+/** Runs in the page. A lazy image loads only once the browser has seen it in view. */
+async function loadImages(): Promise<void> {
+  const images = [...document.images].map((image) => Object.assign(image, { loading: 'eager' }));
+  await Promise.allSettled(images.map((image) => image.decode()));
+}
+
 /** Captures until two consecutive images match, which a spinner never does. */
 async function captureSettledPage(page: Page, path: string): Promise<void> {
   let previous: Buffer | undefined;
@@ -39,6 +45,7 @@ async function captureSettledPage(page: Page, path: string): Promise<void> {
     await page.evaluate(
       () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }))
     );
+    await page.evaluate(loadImages);
     const image = await page.screenshot({ path, animations: 'disabled' });
     if (previous?.equals(image)) {
       return;

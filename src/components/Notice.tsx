@@ -38,7 +38,7 @@ export function Notice({
       <Text
         role={isError ? 'alert' : undefined}
         variant="caption"
-        className="shrink grow px-2.5 py-2.5"
+        className="mr-auto shrink px-2.5 py-2.5"
       >
         {message}
       </Text>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { mergeClassNames } from '@/utils/mergeClassNames';
 
 const LEADING_BUTTONS = {
   back: { icon: ChevronLeft, label: 'Back', iconSize: 26 },
@@ -35,7 +36,10 @@ export function ScreenHeader({
       {title !== undefined && (
         <View
           pointerEvents="none"
-          className="absolute inset-x-24 inset-y-0 items-center justify-center"
+          className={mergeClassNames(
+            'absolute inset-y-0 items-center justify-center',
+            trailing ? 'inset-x-24' : 'inset-x-14'
+          )}
         >
           <Text role="heading" variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
             {title}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -17,18 +18,25 @@ export function ToggleChip({ label, isOn, onChange }: ToggleChipProps): ReactNod
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      className={mergeClassNames(
-        'min-h-11 justify-center rounded-full px-2.5',
-        isOn ? 'bg-content' : 'bg-control'
-      )}
+      className="py-1"
       onPress={() => {
         playSelectionHaptic();
         onChange(!isOn);
       }}
     >
-      <Text variant="caption" className={mergeClassNames('font-semibold', isOn && 'text-surface')}>
-        {label}
-      </Text>
+      <View
+        className={mergeClassNames(
+          'min-h-9 justify-center rounded-full px-2.5',
+          isOn ? 'bg-content' : 'bg-control'
+        )}
+      >
+        <Text
+          variant="caption"
+          className={mergeClassNames('font-semibold', isOn && 'text-surface')}
+        >
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { getVisibleBox } from '@/document/crop';
-import { getSlideHeight } from '@/document/formats';
+import { getSlideHeight, SLIDE_WIDTH_PT } from '@/document/formats';
 import { EPSILON } from '@/document/geometry';
 import { MAX_SLIDE_COUNT } from '@/document/limits';
 import { getPhotoFrames } from '@/document/photoFrame';
@@ -38,7 +38,8 @@ function findDividedFaceOffer(project: Project): SlideCountOffer | null {
 
 /** The frame of a close-up is narrowed to hold its face, so it leaves slides unfilled. */
 function findCloseUpOffer(project: Project, frame: PhotoFrame): SlideCountOffer | null {
-  const slideCount = Math.max(Math.floor(frame.width + EPSILON), 1);
+  const filledWidth = frame.width + (2 * project.margin) / SLIDE_WIDTH_PT;
+  const slideCount = Math.max(Math.floor(filledWidth + EPSILON), 1);
   return slideCount < project.slideCount ? { reason: 'closeUp', slideCount } : null;
 }
 

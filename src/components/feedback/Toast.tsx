@@ -42,9 +42,9 @@ function useToastPosition(keyboardHeight: number): ViewStyle {
   if (isShort) {
     return { top: top + 4, left: left + 44, width: 400, alignItems: 'flex-start' };
   }
-  return widthClass === 'compact'
+  return widthClass !== 'expanded'
     ? { ...centered, top: top + HEADER_HEIGHT }
-    : { ...centered, top: top + 4, left: 148, right: 148 };
+    : { ...centered, top: top + 4, left: '28%', right: '28%' };
 }
 
 export function Toast({ request, keyboardHeight, onDismiss }: ToastProps): ReactNode {

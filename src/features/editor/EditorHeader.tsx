@@ -22,7 +22,7 @@ export function EditorHeader({ hint, onPreview }: EditorHeaderProps): ReactNode 
   const canUndo = useValue(editor.canUndo$) && !isCropping;
   const canRedo = useValue(editor.canRedo$) && !isCropping;
   const hasSelection = useValue(() => editor.selectedFrameId$.get() !== null);
-  const { dockRowCount } = useEditorMetrics();
+  const { dockRowCount, isHintInHeader } = useEditorMetrics();
 
   function openPreview(): void {
     editor.closePanel();
@@ -41,9 +41,7 @@ export function EditorHeader({ hint, onPreview }: EditorHeaderProps): ReactNode 
     >
       <ProjectTitle disabled={isCropping} />
       {dockRowCount === 0 && <SelectionBar />}
-      {dockRowCount === 0 && hint && !hasSelection && (
-        <Notice {...hint} className="mr-2 max-w-[72%]" />
-      )}
+      {isHintInHeader && hint && !hasSelection && <Notice {...hint} className="mr-2 max-w-[72%]" />}
     </ScreenHeader>
   );
 }

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
@@ -7,6 +8,8 @@ export const DOCK_ROW_HEIGHT = 72;
 
 const FLOATING_PANEL_WIDTH = 480;
 const MAX_SIDE_PANEL_WIDTH = 380;
+/** At the default text size. */
+const MIN_HEADER_WIDTH_WITH_HINT = 640;
 const GAP = 12;
 const KEYBOARD_GAP = 4;
 /** Between a floating toolbar and the rows above it. */
@@ -34,6 +37,8 @@ interface EditorMetrics {
   /** Rows above the toolbar. The selection bar shares one with the slide strip, or sits in the header. */
   dockRowCount: number;
   dockHeight: number;
+  /** True when the header shows a hint while nothing is selected. */
+  isHintInHeader: boolean;
   panel: PanelMetrics;
 }
 
@@ -48,6 +53,7 @@ export function getPanelBottom(
 /** Positions the editor's controls for the current window. */
 export function useEditorMetrics(): EditorMetrics {
   const { width, widthClass, isShort, isTall } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isToolbarFloating = widthClass !== 'compact';
   const toolbarBottom = isToolbarFloating ? Math.max(insets.bottom, GAP) : insets.bottom;
@@ -73,6 +79,7 @@ export function useEditorMetrics(): EditorMetrics {
     toolbarBottom,
     dockRowCount,
     dockHeight: toolbarBottom + TOOLBAR_HEIGHT + dockGap + dockRowCount * DOCK_ROW_HEIGHT,
+    isHintInHeader: isShort && width / fontScale >= MIN_HEADER_WIDTH_WITH_HINT,
     panel: getPanelMetrics(),
   };
 }

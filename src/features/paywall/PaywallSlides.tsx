@@ -28,8 +28,9 @@ function fitSlideWidth(slideCount: number, rowWidth: number): number {
 
 export function PaywallSlides({ openDocument, maxHeight }: PaywallSlidesProps): ReactNode {
   const { projects } = useSystems();
-  // On a phone the row runs off the screen's edge.
-  const isFullBleed = useWindowLayout().widthClass === 'compact';
+  const { width: windowWidth, widthClass } = useWindowLayout();
+  // On a phone a long row runs off the screen's edge.
+  const isFullBleed = widthClass === 'compact';
   const [rowSize, handleLayout] = useMeasuredSize();
   const [result] = useAsyncValue(
     useCallback(async () => {
@@ -44,10 +45,9 @@ export function PaywallSlides({ openDocument, maxHeight }: PaywallSlidesProps): 
   const document = result.status === 'loaded' ? result.value : undefined;
   const slideCount = document?.slideCount ?? SAMPLE_SLIDE_COUNT;
   const maxWidth = Math.round(maxHeight / getSlideHeight(document?.format ?? 'carousel'));
-  const width =
-    isFullBleed || !rowSize
-      ? maxWidth
-      : Math.min(maxWidth, fitSlideWidth(slideCount, rowSize.width));
+  const rowWidth = (rowSize?.width ?? windowWidth) - (isFullBleed ? 2 * GUTTER : 0);
+  const passesEdge = isFullBleed && slideCount * maxWidth > rowWidth + GUTTER;
+  const width = passesEdge ? maxWidth : Math.min(maxWidth, fitSlideWidth(slideCount, rowWidth));
   return (
     <ScrollView
       horizontal

@@ -2,6 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenGrid } from '@/components/ScreenGrid';
@@ -23,6 +24,13 @@ export function ProjectGrid({ onCreateProject }: { onCreateProject(): void }): R
   const { isShort } = useWindowLayout();
   const isLoaded = useValue(() => projects.index$.get().isLoaded);
   const visibleProjects = useValue(projects.visibleProjects$);
+
+  // The failed state below replaces the launch's toast.
+  useEffect(() => {
+    if (!isLoaded) {
+      feedback.dismissToast();
+    }
+  }, [feedback, isLoaded]);
 
   function retryLoad(): void {
     projects

@@ -7,6 +7,7 @@ import { pressButton } from '@test/screenActions';
 import { screen } from '@testing-library/react-native';
 import { changeFormat } from '@/document/formatEdits';
 import type { Project } from '@/document/schema';
+import { setMargin } from '@/layout/gapEdits';
 
 const OFFER = 'Show the whole panorama?';
 const FACE_HINT = 'A face is split between slides 1 and 2. Drag its photo to one side.';
@@ -62,8 +63,8 @@ describe('close-up offer', () => {
     expect(screen.getByText('1 slide · 4:5')).toBeOnTheScreen();
   });
 
-  it('is absent when the photo spans every slide', async () => {
-    await renderEditor(buildLandscapes(1));
+  it.each([0, 17])('is absent when the photo spans every slide with margin %d', async (margin) => {
+    await renderEditor(setMargin(buildLandscapes(1), margin));
 
     expect(screen.queryByText('Drop the blurred slides?')).toBeNull();
   });

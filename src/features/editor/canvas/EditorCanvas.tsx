@@ -51,29 +51,31 @@ export function EditorCanvas({ insets }: { insets: BoardInsets }): ReactNode {
   useEffect(() => setPlacement({ boardOrigin, layout, viewport: restViewport }));
 
   return (
-    <View
-      testID="editor-canvas"
-      className="flex-1 overflow-hidden"
-      style={{ direction: 'ltr' }}
-      onLayout={handleLayout}
-    >
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} className="flex-1">
-          <BoardSurface
-            viewport={viewport}
-            feedback={feedback}
-            layout={layout}
-            resources={resources}
-            selection={selection}
-          />
-          <FrameElements viewport={restViewport} freeSize={layout.freeSize} />
-        </View>
-      </GestureDetector>
-      <SlideLabels viewport={viewport} />
-      <MissingPhotos controller={controller} resources={resources} selection={selection} />
+    <>
       <MissingBackground resources={resources} />
-      <AngleReadout feedback={feedback} />
-      <ControlBackdrop insets={insets} />
-    </View>
+      <View
+        testID="editor-canvas"
+        className="flex-1 overflow-hidden"
+        style={{ direction: 'ltr' }}
+        onLayout={handleLayout}
+      >
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} className="flex-1">
+            <BoardSurface
+              viewport={viewport}
+              feedback={feedback}
+              layout={layout}
+              resources={resources}
+              selection={selection}
+            />
+            <FrameElements viewport={restViewport} freeSize={layout.freeSize} />
+          </View>
+        </GestureDetector>
+        <SlideLabels viewport={viewport} />
+        <MissingPhotos controller={controller} resources={resources} selection={selection} />
+        <AngleReadout feedback={feedback} />
+        <ControlBackdrop insets={insets} />
+      </View>
+    </>
   );
 }

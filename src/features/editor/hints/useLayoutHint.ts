@@ -31,8 +31,10 @@ export function useLayoutHint(): NoticeProps | null {
   const [ignoredFrameIds, setIgnoredFrameIds] = useState(() =>
     listDividedFrameIds(project$.peek())
   );
-  const offer = useValue(() => findSlideCountOffer(project$.get()));
   const isHidden = useValue(() => activePanel$.get() !== null || mode$.get() === 'crop');
+  const offer = useValue(() =>
+    isHidden || isOfferDismissed ? null : findSlideCountOffer(project$.get())
+  );
   const hasCutFace = useValue(() => hasFaceCutByTemplate(project$.get()));
   const dividedSlideIndex = useValue(
     () =>
@@ -53,7 +55,7 @@ export function useLayoutHint(): NoticeProps | null {
   if (isHidden) {
     return null;
   }
-  if (offer && !isOfferDismissed) {
+  if (offer) {
     const label = `Use ${formatCount(offer.slideCount, 'slide')}`;
     return {
       ...OFFER_NOTICES[offer.reason],

@@ -67,11 +67,13 @@ export function Panel({
       onAccessibilityEscape={closePanel}
     >
       {hasTitleRow && (
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between pr-2 pl-4">
-          <Text role="heading" variant="heading" className="shrink">
-            {title}
-          </Text>
-          {titleAccessory}
+        <View className="min-h-11 flex-row items-center pr-2 pl-4">
+          <View className="flex-1 flex-row flex-wrap items-center justify-between pr-1">
+            <Text role="heading" variant="heading" className="shrink">
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
           {closeLabel !== null && (
             <Button label={closeLabel} variant="link" size="small" onPress={closePanel} />
           )}

@@ -17,7 +17,7 @@ const MAX_PANEL_HEIGHTS = { sheet: 500, floating: 380 };
 const MIN_PANEL_HEIGHT = 108;
 /** The least height that a panel leaves to the canvas, as a fraction of the height they divide. */
 const CANVAS_FRACTIONS = {
-  sheet: { idle: 0.36, typing: 0.5, searching: 0 },
+  sheet: { idle: 0.36, typing: 0.5, searching: 0.33 },
   floating: { idle: 0.44, typing: 0.5, searching: 0.4 },
 };
 

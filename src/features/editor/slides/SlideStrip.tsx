@@ -42,8 +42,9 @@ export function SlideStrip(): ReactNode {
   const isMotionReduced = useReducedMotion();
   const thumbnailWidth = Math.round(THUMBNAIL_HEIGHT / getSlideHeight(project.format));
   const cellWidth = Math.max(thumbnailWidth + 8, MIN_CELL_WIDTH);
-  const centeredOffset =
-    GUTTER + (visibleSlideIndex + 0.5) * cellWidth - (stripSize?.width ?? 0) / 2;
+  const centeredOffset = stripSize
+    ? GUTTER + (visibleSlideIndex + 0.5) * cellWidth - stripSize.width / 2
+    : 0;
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: Math.max(centeredOffset, 0), animated: !isMotionReduced });

@@ -50,7 +50,7 @@ export function SlidesPanel(): ReactNode {
     >
       <Text variant="caption" isMuted className="-mt-1 mb-2">
         {formatCount(slideCount, 'slide')}
-        {slideCount === MAX_SLIDE_COUNT && ', the most there can be'}
+        {slideCount === MAX_SLIDE_COUNT && ' (the limit)'}
         {slideCount > 1 && ' · drag to reorder'}
       </Text>
       <SlideGrid key={slideCount} project={project} width={width} />

@@ -39,10 +39,9 @@ export function EditorDock({ hint }: { hint: NoticeProps | null }): ReactNode {
   const isCropping = useValue(() => editor.mode$.get() === 'crop');
   const hasPanel = useValue(() => editor.activePanel$.get() !== null);
   const hasSelection = useValue(() => editor.selectedFrameId$.get() !== null);
-  const { dockHeight, dockRowCount, panel } = useEditorMetrics();
+  const { dockHeight, dockRowCount, isHintInHeader, panel } = useEditorMetrics();
   const isToolbarCovered = isCropping || (hasPanel && panel.placement !== 'floating');
-  // With no rows, the header shows either the selection bar or the hint.
-  const visibleHint = dockRowCount === 0 && !hasSelection ? null : hint;
+  const visibleHint = isHintInHeader && !hasSelection ? null : hint;
   // The rows go to the selection bar, then to a hint, then to the strip. Row -1 is over the canvas.
   const hintRowIndex = Number(hasSelection) < dockRowCount ? Number(hasSelection) : -1;
   const usedRowCount = Number(hasSelection) + Number(visibleHint !== null);

@@ -34,7 +34,7 @@ describe('Add photo', () => {
     expect(await screen.findByRole('button', { name: /^Photo 1, slide 3/ })).toBeOnTheScreen();
   });
 
-  it('asks before it adds a photo that arrives after a later edit', async () => {
+  it('reports a photo that arrives after a later edit', async () => {
     const { subjectDetector } = await renderEditor(createProject());
     let finishDetection = (): void => {};
     subjectDetector.detectSubjects = () =>
@@ -50,7 +50,7 @@ describe('Add photo', () => {
 
     finishDetection();
 
-    expect(await screen.findByRole('button', { name: 'Use it' })).toBeOnTheScreen();
+    expect(await screen.findByText(/Choose it again/)).toBeOnTheScreen();
   });
 
   it('shows a message instead of the grid at the limit', async () => {

@@ -15,7 +15,7 @@ export function MissingBackground({ resources }: { resources: SceneResources }):
     return null;
   }
   return (
-    <View className="absolute top-0 w-full max-w-[440px] self-center px-4">
+    <View className="w-full max-w-[480px] self-center px-4">
       <Notice
         icon={ImageOff}
         message={

@@ -18,7 +18,7 @@ export function FormatPanel(): ReactNode {
   const currentFormat = useValue(() => project$.get().format);
   return (
     <Panel title="Format">
-      <View role="radiogroup" aria-label="Format" className="grow flex-row gap-2">
+      <View role="radiogroup" aria-label="Format" className="mt-auto flex-row gap-2">
         {FORMAT_IDS.map((format) => {
           const { label, ratioLabel } = FORMATS[format];
           const isSelected = format === currentFormat;
@@ -30,7 +30,7 @@ export function FormatPanel(): ReactNode {
               aria-label={`${label} ${ratioLabel}`}
               aria-checked={isSelected}
               className={mergeClassNames(
-                'flex-1 items-center justify-center rounded-card border-2 bg-control pb-3',
+                'flex-1 items-center rounded-card border-2 bg-control pb-3',
                 isSelected ? 'border-accent' : 'border-control'
               )}
               onPress={() => {
@@ -57,7 +57,7 @@ export function FormatPanel(): ReactNode {
           );
         })}
       </View>
-      <Text variant="caption" isMuted className="mt-1 text-center">
+      <Text variant="caption" isMuted className="mt-1 mb-auto text-center">
         Each slide saves at {SLIDE_WIDTH_PX} × {FORMATS[currentFormat].heightPx}
       </Text>
     </Panel>

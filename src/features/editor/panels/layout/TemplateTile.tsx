@@ -40,9 +40,8 @@ export const TemplateTile = memo(function TemplateTile({
   const resultSlideCount = Math.max(slideCount - (preview?.droppedSlideCount ?? 0), 1);
   const maxVisibleCount = Math.max(Math.floor(MAX_THUMBNAIL_WIDTH / slideWidth), 1);
   const visibleCount = Math.min(resultSlideCount, maxVisibleCount);
-  // A layout with fewer slides keeps the tile's width, and states its count in the rest.
+  // A layout with fewer slides keeps the tile's width, so that the columns stay even.
   const tileSlideCount = Math.min(Math.max(slideCount, currentSlideCount), maxVisibleCount);
-  const isCountInTile = visibleCount < tileSlideCount;
   const countText = formatCount(resultSlideCount, 'slide');
   const label =
     resultSlideCount === currentSlideCount ? template.label : `${template.label} · ${countText}`;
@@ -57,12 +56,13 @@ export const TemplateTile = memo(function TemplateTile({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      className="min-w-11 gap-1.5"
+      className="gap-1.5"
+      style={{ minWidth: Math.max(tileSlideCount * slideWidth, 44) }}
       onPress={isSelected ? undefined : handlePress}
     >
       <View
-        className="flex-row items-center rounded-thumbnail bg-control"
-        style={{ width: tileSlideCount * slideWidth, height: slideHeight }}
+        className="rounded-thumbnail bg-control"
+        style={{ width: visibleCount * slideWidth, height: slideHeight }}
       >
         {preview && (
           <SceneThumbnail
@@ -70,11 +70,6 @@ export const TemplateTile = memo(function TemplateTile({
             width={visibleCount * slideWidth}
             className="rounded-thumbnail"
           />
-        )}
-        {preview && isCountInTile && (
-          <Text variant="label" isMuted maxFontSizeMultiplier={1} className="flex-1 text-center">
-            {countText.replace(' ', '\n')}
-          </Text>
         )}
         {createRange(visibleCount - 1).map((index) => (
           <View
@@ -91,7 +86,7 @@ export const TemplateTile = memo(function TemplateTile({
         isMuted={!isSelected}
         className={mergeClassNames(isSelected && 'font-semibold')}
       >
-        {isCountInTile ? template.label : label}
+        {label}
       </Text>
     </Touchable>
   );

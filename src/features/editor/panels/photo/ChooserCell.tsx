@@ -1,9 +1,9 @@
 import type { ObservablePrimitive } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { PendingOverlay } from '@/components/PendingOverlay';
 import { PhotoThumbnail } from '@/components/PhotoThumbnail';
-import { SelectionRing } from '@/components/SelectionRing';
 import { Touchable } from '@/components/Touchable';
 import type { PhotoCellProps } from '@/features/picker/library/photoCell';
 
@@ -34,7 +34,9 @@ export function ChooserCell({
       <PhotoThumbnail assetRef={assetRef} size={size}>
         {isPending && <PendingOverlay />}
       </PhotoThumbnail>
-      {isSelected && <SelectionRing />}
+      {isSelected && (
+        <View className="absolute inset-0 rounded-thumbnail border-[3px] border-accent" />
+      )}
     </Touchable>
   );
 }

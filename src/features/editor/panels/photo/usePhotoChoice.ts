@@ -10,7 +10,7 @@ import { describePhotoFailures } from '@/systems/photoFailures';
 interface PhotoChoice {
   /** The chosen photo, until its analysis ends. */
   pendingAssetRef$: ObservablePrimitive<string | null>;
-  /** Calls `onReady` for the latest usable choice. After a later edit, it asks the user first. */
+  /** Calls `onReady` for the latest usable choice. It never overwrites a later edit. */
   choosePhoto(assetRef: string, onReady: (source: PhotoSource) => void): Promise<void>;
 }
 
@@ -31,8 +31,8 @@ function createPhotoChoice({ feedback, photos }: Systems, editor: Editor): Photo
       } else if (editor.project$.peek() === project) {
         onReady(analysis.source);
       } else {
-        const action = { label: 'Use it', onPress: () => onReady(analysis.source) };
-        feedback.showToast({ message: 'The photo you chose is ready.', action });
+        const message = 'The photo you chose took a while to load. Choose it again to use it.';
+        feedback.showToast({ message });
       }
     },
   };

@@ -51,7 +51,7 @@ export const SlideCheckbox = memo(function SlideCheckbox({
           </>
         )}
         {status === 'unchecked' && (
-          <View className="absolute top-1.5 right-1.5 h-6 w-6 rounded-full border-[1.5px] border-white bg-black/30" />
+          <View className="absolute top-1.5 right-1.5 h-6 w-6 rounded-full border-2 border-white bg-black/60" />
         )}
         {!isSelectable && (
           <View className="absolute inset-0 items-center justify-center rounded-thumbnail bg-black/50">

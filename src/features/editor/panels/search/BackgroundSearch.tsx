@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { isBackgroundCovered } from '@/document/background';
 import { type DownloadedImage, setSearchBackground } from '@/document/searchEdits';
 import { ImageSearch } from '@/features/editor/panels/search/ImageSearch';
@@ -11,6 +12,7 @@ export function BackgroundSearch(): ReactNode {
   const { feedback } = useSystems();
 
   function applyBackground(image: DownloadedImage): void {
+    Keyboard.dismiss();
     editor.applyEdit((project) => setSearchBackground(project, image));
     if (isBackgroundCovered(editor.project$.peek())) {
       feedback.showToast({

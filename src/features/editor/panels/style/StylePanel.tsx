@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import SquareRoundCorner from 'lucide-react-native/icons/square-round-corner';
 import { type ReactNode, useState } from 'react';
 import { EmptyState } from '@/components/EmptyState';
@@ -6,14 +7,16 @@ import {
   type PhotoAppearance,
   setPhotoAppearance,
 } from '@/document/appearanceEdits';
+import { getPhotoFrames } from '@/document/photoFrame';
 import { ColorPickerPanel } from '@/features/editor/panels/ColorPickerPanel';
 import { Panel } from '@/features/editor/panels/Panel';
 import { StyleControls } from '@/features/editor/panels/style/StyleControls';
 import { useEditor, useSelectedFrame } from '@/features/editor/useEditor';
 
 export function StylePanel(): ReactNode {
-  const { previewEdit } = useEditor();
+  const { project$, previewEdit, openPanel } = useEditor();
   const frame = useSelectedFrame();
+  const hasPhotos = useValue(() => getPhotoFrames(project$.get()).length > 0);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   if (frame?.kind !== 'photo') {
@@ -22,8 +25,11 @@ export function StylePanel(): ReactNode {
         <EmptyState
           isCompact
           icon={SquareRoundCorner}
-          title="No photo selected"
-          message="Borders, round corners and shadows apply to the selected photo."
+          title={hasPhotos ? 'No photo selected' : 'No photos to style'}
+          message={`${hasPhotos ? 'Tap' : 'Add'} a photo to give it a border or a shadow.`}
+          action={
+            hasPhotos ? undefined : { label: 'Add a photo', onPress: () => openPanel('addPhoto') }
+          }
         />
       </Panel>
     );
