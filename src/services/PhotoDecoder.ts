@@ -1,7 +1,7 @@
 import type { Rect, Size } from '@/document/geometry';
 
-/** A decoder runs this many decodes at a time and queues the rest. Export is bound by them. */
-export const MAX_CONCURRENT_DECODES = 4;
+/** A decoder queues any further decodes. On four cores, one is left to JavaScript for encoding. */
+export const MAX_CONCURRENT_DECODES = 3;
 
 /** The upright size in pixels, after EXIF orientation. */
 export interface PhotoInfo extends Size {

@@ -3,10 +3,10 @@ import pLimit from 'p-limit';
 import { getRegionByteCount, getTotalByteCount } from '@/rendering/imageLayers';
 import type { Bitmap, ImageRegion } from '@/rendering/sceneTypes';
 import type { BitmapRequest } from '@/rendering/screenBitmaps';
+import { MAX_CONCURRENT_DECODES } from '@/services/PhotoDecoder';
 import { getErrorCode, type ServiceErrorCode } from '@/services/ServiceError';
 import { type BitmapSnapshot, EMPTY_SNAPSHOT, updateSnapshot } from '@/systems/bitmapSnapshot';
 
-const DECODE_CONCURRENCY = 2;
 const MAX_UNUSED_BYTE_COUNT = 32_000_000;
 /**
  * A Skia canvas renders after its parent commits, and its UI thread stops later still. Until then
@@ -46,7 +46,7 @@ export function createBitmapCache(
   /** Least recently requested first. */
   const entries = new Map<string, Entry>();
   const subscriptions = new Set<Subscription>();
-  const limitDecode = pLimit(DECODE_CONCURRENCY);
+  const limitDecode = pLimit(MAX_CONCURRENT_DECODES);
 
   function isEntryUsed(entry: Entry): boolean {
     return [...subscriptions].some(({ usedEntries }) => usedEntries.includes(entry));

@@ -99,9 +99,9 @@ describe('computeDecodePlan', () => {
 });
 
 it.each([
-  { width: 4000, height: 3000, isRegionDecodable: false, decodeCount: 4 },
+  { width: 4000, height: 3000, isRegionDecodable: false, decodeCount: 3 },
   { width: 8064, height: 6048, isRegionDecodable: false, decodeCount: 1 },
-  { width: 8064, height: 6048, isRegionDecodable: true, decodeCount: 4 },
+  { width: 8064, height: 6048, isRegionDecodable: true, decodeCount: 3 },
 ])(
   'runs $decodeCount decodes at a time for width $width and isRegionDecodable $isRegionDecodable',
   async ({ isRegionDecodable, decodeCount, ...source }) => {
