@@ -1,4 +1,5 @@
 import ModuleFactory from '@litertjs/core/wasm/litert_wasm_compat_internal';
+import type { RunFaceModel } from '@/detection/faceModel';
 import { type FaceModelFiles, loadFaceModel } from './liteRtFaceModel';
 
 /**
@@ -10,13 +11,16 @@ const EMPTY_LOADER_URL = 'data:text/javascript,//.js';
 // The first message holds the files. Each later one holds an input tensor.
 self.onmessage = ({ data: files }: MessageEvent<Omit<FaceModelFiles, 'loaderUrl'>>) => {
   Object.assign(globalThis, { ModuleFactory });
-  const modelPromise = loadFaceModel({ ...files, loaderUrl: EMPTY_LOADER_URL });
+  let modelPromise: Promise<RunFaceModel> | undefined;
 
-  self.onmessage = ({ data: input, ports: [replyPort] }: MessageEvent<Float32Array>) =>
+  self.onmessage = ({ data: input, ports: [replyPort] }: MessageEvent<Float32Array>) => {
+    // As on Android, the first run loads the model.
+    modelPromise ??= loadFaceModel({ ...files, loaderUrl: EMPTY_LOADER_URL });
     modelPromise
       .then((runFaceModel) => runFaceModel(input))
       .then(
         (result) => replyPort.postMessage({ result }),
         (error: unknown) => replyPort.postMessage({ errorMessage: String(error) })
       );
+  };
 };

@@ -25,11 +25,20 @@ interface SceneProps {
   liveAdjustment?: SharedValue<LiveAdjustment | null>;
 }
 
-/** Groups consecutive static frames. A live frame is alone in its group. */
+/**
+ * Groups consecutive static frames. A live frame is alone in its group. Photos group only with
+ * photos, so that a new bitmap records no text again.
+ */
 function groupFrames(frames: Frame[], isLive: (frame: Frame) => boolean): Frame[][] {
   const groups: Frame[][] = [];
   frames.forEach((frame, index) => {
-    if (index % MAX_GROUP_SIZE === 0 || isLive(frame) || isLive(frames[index - 1])) {
+    const previous = frames[index - 1];
+    if (
+      index % MAX_GROUP_SIZE === 0 ||
+      isLive(frame) ||
+      isLive(previous) ||
+      (frame.kind === 'photo') !== (previous.kind === 'photo')
+    ) {
       groups.push([]);
     }
     groups[groups.length - 1].push(frame);

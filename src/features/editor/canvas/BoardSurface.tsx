@@ -33,9 +33,10 @@ export const BoardSurface = memo(function BoardSurface({
   resources,
   selection,
 }: BoardSurfaceProps): ReactNode {
-  const { project$, placeholderFrame$, liveAdjustment } = useEditor();
+  const { project$, activePanel$, placeholderFrame$, liveAdjustment } = useEditor();
   const project = useValue(project$);
   const placeholderFrame = useValue(placeholderFrame$);
+  const isAdjusting = useValue(() => activePanel$.get() === 'adjust');
   const mode = useCanvasMode();
   const colors = useThemeColors();
   const transform = useDerivedValue(() => {
@@ -51,7 +52,7 @@ export const BoardSurface = memo(function BoardSurface({
           document={{ ...project, frames: project.frames.concat(placeholderFrame ?? []) }}
           resources={resources}
           liveFrame={selection}
-          liveAdjustment={liveAdjustment}
+          liveAdjustment={isAdjusting ? liveAdjustment : undefined}
         />
         {selection && mode === 'crop' && (
           <CropPreview
