@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { type ReactNode, useRef, useState } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
+import { DetentTrack } from '@/components/DetentTrack';
 import { Text } from '@/components/Text';
 import { clampValue } from '@/document/geometry';
 import { useThemeColors } from '@/theme/ThemeProvider';
@@ -39,11 +40,14 @@ export function SliderRow({
   const isDragging = useRef(false);
   const [drag, setDrag] = useState<{ startValue: number; value: number } | null>(null);
   const displayedValue = drag?.value ?? value;
+  const hasDetent = detent !== undefined;
+  const getPercent = (position: number): number =>
+    (100 * (position - minimum)) / (maximum - minimum);
 
   // The slider runs from 0, because it draws a value of 0 at the minimum of a negative range.
   function convertOffset(offset: number): number {
     const nextValue = Math.round(offset) + minimum;
-    const isNearDetent = detent !== undefined && Math.abs(nextValue - detent) <= DETENT_RADIUS;
+    const isNearDetent = hasDetent && Math.abs(nextValue - detent) <= DETENT_RADIUS;
     return isNearDetent && isDragging.current ? detent : nextValue;
   }
 
@@ -97,30 +101,37 @@ export function SliderRow({
       <Text aria-hidden variant="caption" isMuted className="min-w-16">
         {label}
       </Text>
-      <Slider
-        testID={`slider-${label}`}
-        aria-label={label}
-        aria-valuemin={minimum}
-        aria-valuemax={maximum}
-        aria-valuenow={displayedValue}
-        accessibilityLabel={label}
-        accessibilityValue={{ text: formatValue(displayedValue) }}
-        style={{ flex: 1, height: 44 }}
-        // A new value during a drag would pull the native thumb away from the finger.
-        value={(drag?.startValue ?? value) - minimum}
-        minimumValue={0}
-        maximumValue={maximum - minimum}
-        step={1}
-        tapToSeek
-        disabled={disabled}
-        // A fill from the left would show the detent as half applied.
-        minimumTrackTintColor={detent === undefined ? colors.content : colors.track}
-        maximumTrackTintColor={colors.track}
-        thumbTintColor={colors.content}
-        onSlidingStart={handleSlidingStart}
-        onValueChange={handleValueChange}
-        onSlidingComplete={handleSlidingComplete}
-      />
+      <View className="flex-1 justify-center">
+        {hasDetent && (
+          <DetentTrack
+            detentPercent={getPercent(detent)}
+            valuePercent={getPercent(displayedValue)}
+          />
+        )}
+        <Slider
+          testID={`slider-${label}`}
+          aria-label={label}
+          aria-valuemin={minimum}
+          aria-valuemax={maximum}
+          aria-valuenow={displayedValue}
+          accessibilityLabel={label}
+          accessibilityValue={{ text: formatValue(displayedValue) }}
+          style={{ height: 44 }}
+          // A new value during a drag would pull the native thumb away from the finger.
+          value={(drag?.startValue ?? value) - minimum}
+          minimumValue={0}
+          maximumValue={maximum - minimum}
+          step={1}
+          tapToSeek
+          disabled={disabled}
+          minimumTrackTintColor={hasDetent ? 'transparent' : colors.content}
+          maximumTrackTintColor={hasDetent ? 'transparent' : colors.track}
+          thumbTintColor={colors.content}
+          onSlidingStart={handleSlidingStart}
+          onValueChange={handleValueChange}
+          onSlidingComplete={handleSlidingComplete}
+        />
+      </View>
       <Text aria-hidden variant="caption" className="min-w-8 text-right font-semibold">
         {formatValue(displayedValue)}
       </Text>

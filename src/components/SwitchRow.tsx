@@ -31,7 +31,13 @@ export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactNode 
           isOn ? 'bg-accent-fill' : 'bg-track'
         )}
       >
-        <MotionView animate={{ x: isOn ? 20 : 0 }} className="h-7 w-7 rounded-full bg-on-accent" />
+        <MotionView
+          animate={{ x: isOn ? 20 : 0 }}
+          className={mergeClassNames(
+            'h-7 w-7 rounded-full',
+            isOn ? 'bg-on-accent' : 'bg-content-muted'
+          )}
+        />
       </View>
     </Touchable>
   );

@@ -26,7 +26,7 @@ export function ToggleChip({ label, isOn, onChange }: ToggleChipProps): ReactNod
     >
       <View
         className={mergeClassNames(
-          'min-h-9 justify-center rounded-full px-2.5',
+          'min-h-9 justify-center rounded-full px-[9px]',
           isOn ? 'bg-content' : 'bg-control'
         )}
       >

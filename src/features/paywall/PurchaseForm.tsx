@@ -19,6 +19,7 @@ const PRODUCT_KINDS: ProductKind[] = ['yearly', 'lifetime'];
 
 const PROBLEM_STYLES = {
   pending: { icon: Clock, isError: false },
+  purchaseFailed: { icon: CircleAlert, isError: true },
   failed: { icon: CircleAlert, isError: true },
   nothingToRestore: { icon: Info, isError: false },
   unreachable: { icon: WifiOff, isError: true },

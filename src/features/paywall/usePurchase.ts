@@ -27,7 +27,8 @@ export function usePurchase(): Purchase {
       try {
         setProblem(await sendRequest());
       } catch (error) {
-        setProblem(getPurchaseProblem(error));
+        const cause = getPurchaseProblem(error);
+        setProblem(cause === 'failed' && kind === 'purchase' ? 'purchaseFailed' : cause);
       }
     });
   }

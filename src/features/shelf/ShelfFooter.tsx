@@ -14,16 +14,21 @@ export function ShelfFooter({ selectedCount, onUsePhotos }: ShelfFooterProps): R
   return (
     <View
       className="border-separator border-t bg-surface-raised"
-      style={{ paddingBottom: bottom, marginLeft: -left, marginRight: -right }}
+      style={{ paddingBottom: Math.max(bottom, 12), marginLeft: -left, marginRight: -right }}
     >
       <View
-        className="flex-row items-center gap-3 px-4 py-2.5"
+        className="flex-row items-center gap-3 px-4 pt-2.5"
         style={{ marginLeft: left, marginRight: right }}
       >
         <Text aria-live="polite" variant="caption" isMuted className="flex-1">
           {selectedCount === 0 ? 'Tap to select.\nHold to remove.' : `${selectedCount} selected`}
         </Text>
-        <Button label="Use photos" disabled={selectedCount === 0} onPress={onUsePhotos} />
+        <Button
+          label="Use photos"
+          className="min-h-[46px]"
+          disabled={selectedCount === 0}
+          onPress={onUsePhotos}
+        />
       </View>
     </View>
   );

@@ -66,7 +66,7 @@ describe('close-up offer', () => {
   it.each([0, 17])('is absent when the photo spans every slide with margin %d', async (margin) => {
     await renderEditor(setMargin(buildLandscapes(1), margin));
 
-    expect(screen.queryByText('Drop the blurred slides?')).toBeNull();
+    expect(screen.queryByText('This close-up suits fewer slides.')).toBeNull();
   });
 });
 

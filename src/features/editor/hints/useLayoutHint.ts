@@ -14,7 +14,7 @@ import { formatCount } from '@/utils/formatCount';
 const OFFER_NOTICES: Record<SlideCountOffer['reason'], NoticeProps> = {
   cutPanorama: { icon: MoveHorizontal, message: 'Show the whole panorama?' },
   dividedFace: { icon: ScanFace, message: 'Keep every face whole?' },
-  closeUp: { icon: ScanFace, message: 'Drop the blurred slides?' },
+  closeUp: { icon: ScanFace, message: 'This close-up suits fewer slides.' },
 };
 
 function listDividedFrameIds(project: Project): string[] {

@@ -16,8 +16,8 @@ import {
 const MIN_SLIDE_WIDTH = 280;
 /** The fraction of the next slide that shows inside the margins. */
 const NEXT_SLIDE_FRACTION = 0.11;
-/** Below the first scale, the view zooms in on edited text, up to the second. */
-const MIN_TEXT_SCALE = 140;
+/** Below this, the view zooms in on edited text. Zoomed in, a wide board surrounds the panel. */
+const MIN_TEXT_SCALES = { narrow: 140, wide: 100 };
 const LEGIBLE_TEXT_SCALE = 220;
 /** The fraction of the content area that a focused frame takes at most. */
 const FOCUS_FRACTION = 0.84;
@@ -82,7 +82,8 @@ export function revealRect(viewport: Viewport, bounds: Rect, layout: BoardLayout
 export function fitText(slideIndex: number, bounds: Rect, layout: BoardLayout): Viewport {
   const slideViewport = fitSlide(slideIndex, layout);
   const scale = Math.min(getContainScale(bounds, layout) * FOCUS_FRACTION, LEGIBLE_TEXT_SCALE);
-  return slideViewport.scale < Math.min(scale, MIN_TEXT_SCALE)
+  const minScale = MIN_TEXT_SCALES[layout.freeSize.width < 2 * MIN_SLIDE_WIDTH ? 'narrow' : 'wide'];
+  return slideViewport.scale < Math.min(scale, minScale)
     ? clampViewport(centerRect(bounds, scale, layout), layout)
     : revealRect(slideViewport, bounds, layout);
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import { ScrollRow } from '@/components/ScrollRow';
 import { getSlideHeight } from '@/document/formats';
+import type { Project } from '@/document/schema';
 import { TemplateTile } from '@/features/editor/panels/layout/TemplateTile';
 import { useTemplatePreviews } from '@/features/editor/panels/layout/useTemplatePreviews';
 import { usePanelContentWidth } from '@/features/editor/panels/Panel';
@@ -18,6 +19,13 @@ const ONE_ROW = { rowCount: 1, thumbnailHeight: 136 };
 const LOW_ROW = { rowCount: 1, thumbnailHeight: 56 };
 /** A narrower canvas would give thumbnails too small to read in two rows. */
 const MIN_TWO_ROW_ASPECT = 1.3;
+/** A face taller than this fraction of its photo limits most layouts of it to one slide. */
+const CLOSE_UP_FACE_HEIGHT = 0.35;
+
+function isSingleCloseUp(project: Project): boolean {
+  const frames = getLayoutFrames(project);
+  return frames.length === 1 && frames[0].faceBoxes.some(({ h }) => h > CLOSE_UP_FACE_HEIGHT);
+}
 
 export function TemplateGrid({ isSpacious }: { isSpacious: boolean }): ReactNode {
   const { project$ } = useEditor();
@@ -25,13 +33,14 @@ export function TemplateGrid({ isSpacious }: { isSpacious: boolean }): ReactNode
   const slideCount = useValue(() => project$.get().slideCount);
   const slideAspect = useValue(() => 1 / getSlideHeight(project$.get().format));
   const photoCount = useValue(() => getLayoutFrames(project$.get()).length);
+  const isCloseUp = useValue(() => isSingleCloseUp(project$.get()));
   const previews = useTemplatePreviews();
   const contentWidth = usePanelContentWidth();
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
 
   const choices = listTemplateChoices(photoCount, slideCount);
-  const tallRows = slideCount * slideAspect < MIN_TWO_ROW_ASPECT ? ONE_ROW : TWO_ROWS;
+  const tallRows = isCloseUp || slideCount * slideAspect < MIN_TWO_ROW_ASPECT ? ONE_ROW : TWO_ROWS;
   const { rowCount, thumbnailHeight } = isSpacious ? tallRows : LOW_ROW;
   const columns = createRange(Math.ceil(choices.length / rowCount)).map((columnIndex) =>
     choices.slice(columnIndex * rowCount, (columnIndex + 1) * rowCount)

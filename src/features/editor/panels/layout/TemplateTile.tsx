@@ -40,8 +40,6 @@ export const TemplateTile = memo(function TemplateTile({
   const resultSlideCount = Math.max(slideCount - (preview?.droppedSlideCount ?? 0), 1);
   const maxVisibleCount = Math.max(Math.floor(MAX_THUMBNAIL_WIDTH / slideWidth), 1);
   const visibleCount = Math.min(resultSlideCount, maxVisibleCount);
-  // A layout with fewer slides keeps the tile's width, so that the columns stay even.
-  const tileSlideCount = Math.min(Math.max(slideCount, currentSlideCount), maxVisibleCount);
   const countText = formatCount(resultSlideCount, 'slide');
   const label =
     resultSlideCount === currentSlideCount ? template.label : `${template.label} · ${countText}`;
@@ -56,8 +54,7 @@ export const TemplateTile = memo(function TemplateTile({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      className="gap-1.5"
-      style={{ minWidth: Math.max(tileSlideCount * slideWidth, 44) }}
+      className="min-w-11 gap-1.5"
       onPress={isSelected ? undefined : handlePress}
     >
       <View

@@ -66,7 +66,7 @@ export function ResultTile({
           isSticker ? 'p-2' : 'border border-separator'
         )}
       >
-        {needsContrast && <View className="absolute inset-0 bg-content-muted opacity-60" />}
+        {needsContrast && <View className="absolute inset-0 bg-content-muted opacity-85" />}
         <Image
           accessibilityLabel=""
           source={source}

@@ -105,11 +105,11 @@ export function TextStyleControls({
         <SegmentedControl
           isContentSized
           label="Alignment"
-          className="mr-auto"
           options={ALIGNMENTS}
           value={align}
           onChange={(value) => commitStyle({ align: value })}
         />
+        <View className="min-w-0.5 grow" />
         <ToggleChip label="Outline" isOn={hasOutline} onChange={toggleOutline} />
         <ToggleChip label="Backing" isOn={backingColor !== null} onChange={toggleBacking} />
         <ToggleChip
