@@ -7,9 +7,10 @@ import type { PhotoDecoder } from '@/services/PhotoDecoder';
 import { MAX_CONCURRENT_DETECTIONS, type SubjectDetector } from '@/services/SubjectDetector';
 import { createWorkerPool } from './createWorkerPool';
 
-async function fetchAsset(assetId: number): Promise<Uint8Array> {
+/** A blob passes to a worker without a copy. */
+async function fetchAsset(assetId: number): Promise<Blob> {
   const response = await fetch(Asset.fromModule(assetId).uri);
-  return new Uint8Array(await response.arrayBuffer());
+  return response.blob();
 }
 
 /** As on Android, each concurrent detection has its own model, off the JavaScript thread. */
@@ -18,9 +19,9 @@ async function startModelWorkers(): Promise<RunFaceModel> {
     { length: MAX_CONCURRENT_DETECTIONS },
     () => new Worker(new URL('./faceModelWorker', window.location.href))
   );
-  const [wasmBytes, modelBytes] = await Promise.all([wasmAsset, modelAsset].map(fetchAsset));
+  const files = await Promise.all([wasmAsset, modelAsset].map(fetchAsset));
   for (const worker of workers) {
-    worker.postMessage({ wasmBytes, modelBytes });
+    worker.postMessage(files);
   }
   return createWorkerPool<FaceModelOutput>(workers);
 }

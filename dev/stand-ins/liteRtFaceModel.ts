@@ -2,7 +2,7 @@ import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
 import { INPUT_SIZE, type RunFaceModel } from '@/detection/faceModel';
 import { RGB_CHANNEL_COUNT } from '@/detection/pixels';
 
-export interface FaceModelFiles {
+interface FaceModelFiles {
   /** The Emscripten script that instantiates `wasmBytes`. */
   loaderUrl: string;
   wasmBytes: Uint8Array;
