@@ -12,7 +12,7 @@ export interface CatalogImage extends Size {
   style?: string;
   format: 'png' | 'jpeg';
   isTile?: true;
-  /** Set on a sticker that is nearly black or nearly white. */
+  /** Set on a sticker that is very dark or very pale. */
   tone?: 'dark' | 'light';
   renderImage(): Sharp | Promise<Sharp>;
   renderThumbnail(): Sharp | Promise<Sharp>;

@@ -13,7 +13,7 @@ const SAMPLE_SIZE = 4;
 const SAMPLES_PER_ROW = DRAWING_AREA.width / SAMPLE_SIZE;
 const MIN_VISIBLE_ALPHA = 3;
 const MAX_DARK_LUMA = 68;
-const MIN_LIGHT_LUMA = 222;
+const MIN_LIGHT_LUMA = 205;
 /** The fraction of a sticker's ink that gives it a tone. */
 const MIN_TONE_FRACTION = 0.75;
 
