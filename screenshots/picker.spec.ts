@@ -82,7 +82,7 @@ defineScreenshotFlow('picker selection states', { isMain: false }, async (page, 
   });
   await selectLibraryPhotos(page, [0]);
   await captureScreen('picker-corrupt-file');
-  for (const index of createRange(12)) {
+  for (const index of createRange(13)) {
     await clickLibraryPhoto(page, index + 1);
   }
   await captureScreen('picker-limit');

@@ -32,6 +32,11 @@ export function getExceededLimit({ width, height, byteCount }: PhotoInfo): Photo
   return byteCount > MAX_MEGABYTES * 1e6 ? 'too-many-bytes' : null;
 }
 
+/** True when the file itself is the cause, so that another attempt would fail too. */
+export function isPermanentFailure({ cause }: PhotoFailure): boolean {
+  return cause === 'unsupported-file' || cause === 'too-many-pixels' || cause === 'too-many-bytes';
+}
+
 /** Returns one sentence a cause, which names the files that it applies to. */
 export function describePhotoFailures(failures: PhotoFailure[]): string {
   const causes = [...new Set(failures.map(({ cause }) => cause))];

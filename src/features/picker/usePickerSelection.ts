@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useSystems } from '@/hooks/useSystems';
 import { isLibraryAsset } from '@/services/assetUri';
-import { describePhotoFailures } from '@/systems/photoFailures';
+import { describePhotoFailures, isPermanentFailure } from '@/systems/photoFailures';
 import { createPhotoSelection, type PhotoSelection } from '@/systems/photoSelection';
 
 /** Holds the Picker's selection. Each new value of `routeAssetRefs` is added to it. */
@@ -17,6 +17,9 @@ export function usePickerSelection(routeAssetRefs: string[] | undefined): PhotoS
       const analysis = await photos.analyzePhoto(assetRef);
       if (analysis.status === 'failed' && assetRefs$.peek().includes(assetRef)) {
         feedback.showToast({ message: describePhotoFailures([analysis]), tone: 'error' });
+        if (isPermanentFailure(analysis)) {
+          assetRefs$.set((assetRefs) => assetRefs.filter((other) => other !== assetRef));
+        }
       }
     }
     return assetRefs$.onChange(({ value, getPrevious }) => {

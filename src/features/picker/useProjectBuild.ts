@@ -83,7 +83,10 @@ export function useProjectBuild(): ProjectBuild {
   }
 
   async function runBuild(options: BuildOptions): Promise<void> {
-    feedback.dismissToast();
+    // The reason why a photo was just refused stays readable.
+    if (feedback.toast$.peek()?.tone !== 'error') {
+      feedback.dismissToast();
+    }
     progress$.set(0);
     try {
       await buildAndOpenProject(options);

@@ -128,4 +128,14 @@ describe('selection', () => {
 
     expect(await screen.findByText(/^“broken.jpg” is damaged/)).toBeOnTheScreen();
   });
+
+  it('deselects a corrupt file', async () => {
+    await services.photoLibrary.addLibraryPhotos([CORRUPT_FILE]);
+    await openPicker(services);
+
+    await pressPhotos([0]);
+    await screen.findByText(/is damaged/);
+
+    expect(screen.getByText('0 of 12')).toBeOnTheScreen();
+  });
 });
