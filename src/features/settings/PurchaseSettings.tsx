@@ -36,7 +36,7 @@ export function PurchaseSettings(): ReactNode {
         isBusy={isRestoring}
         onPress={() => runTask(restorePurchases).catch(showStoreError)}
       />
-      {/* Shown to everyone, because a one-time purchase does not cancel a subscription. */}
+      {/* Shown to everyone, because a subscription outlasts a one-time purchase and a failed payment. */}
       <SettingsRow
         label="Manage subscription"
         icon={CreditCard}

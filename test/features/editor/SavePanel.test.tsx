@@ -81,7 +81,7 @@ it('names the saved slides after Cancel', async () => {
   await pressButton('Cancel');
   finishWrite();
 
-  expect(await screen.findByText('Stopped. Saved slide 1.')).toBeOnTheScreen();
+  expect(await screen.findByText('Stopped. Frieze saved slide 1.')).toBeOnTheScreen();
 });
 
 it('names the saved slides when storage is full', async () => {
@@ -92,7 +92,7 @@ it('names the saved slides when storage is full', async () => {
 
   expect(
     await screen.findByText(
-      'There isn’t enough space to save slide 3. Saved slides 1 and 2. Free up space to go on.'
+      'There isn’t enough space to save slide 3. Free some up and try again. Frieze saved slides 1 and 2.'
     )
   ).toBeOnTheScreen();
 });

@@ -13,7 +13,9 @@ import { mergeClassNames } from '@/utils/mergeClassNames';
 
 /** Returns the width of a panel's body, inside its gutters. */
 export function usePanelContentWidth(): number {
-  return useEditorMetrics().panel.width - 32;
+  const { placement, width } = useEditorMetrics().panel;
+  // A detached sheet also leaves 1 pt on each side for its outline.
+  return width - 32 - (placement === 'sheet' ? 0 : 2);
 }
 
 interface PanelProps {

@@ -23,15 +23,15 @@ function StoryProgressBars({ slideIndex, slideCount }: PageProps): ReactNode {
   return (
     <View
       aria-hidden
-      className="pointer-events-none absolute inset-x-2.5 top-2.5 flex-row gap-1 bg-black/30"
-      style={{ boxShadow: '0 -8px 28px 24px rgba(0, 0, 0, 0.34)' }}
+      className="pointer-events-none absolute inset-x-2.5 top-2.5 flex-row gap-1 bg-black/50"
+      style={{ boxShadow: '0 -8px 28px 24px rgba(0, 0, 0, 0.54)' }}
     >
       {createRange(slideCount).map((index) => (
         <View
           key={index}
           className={mergeClassNames(
             'h-[3px] flex-1 rounded-full',
-            index <= slideIndex ? 'bg-white' : 'bg-white/40'
+            index <= slideIndex ? 'bg-white' : 'bg-white/50'
           )}
         />
       ))}

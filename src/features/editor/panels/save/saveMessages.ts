@@ -14,7 +14,9 @@ function formatSlides(slideIndexes: number[]): string {
 }
 
 export function describeSavedSlides(savedIndexes: number[]): string {
-  return savedIndexes.length === 0 ? 'Nothing was saved.' : `Saved ${formatSlides(savedIndexes)}.`;
+  return savedIndexes.length === 0
+    ? 'Nothing was saved.'
+    : `Frieze saved ${formatSlides(savedIndexes)}.`;
 }
 
 function describeUnreadableAsset({ code, slideIndexes }: UnreadableAssetError): string {
@@ -37,13 +39,12 @@ function describeError({ error, attemptedIndexes, savedIndexes }: SaveState): st
   const unsavedIndexes = attemptedIndexes.filter((index) => !savedIndexes.includes(index));
   const slide = formatSlides(unsavedIndexes.slice(0, 1));
   return code === 'storage-full'
-    ? `There isn’t enough space to save ${slide}.`
+    ? `There isn’t enough space to save ${slide}. Free some up and try again.`
     : `Frieze couldn’t save ${slide}.`;
 }
 
 export function describeFailure(state: SaveState): string {
-  const advice = getErrorCode(state.error) === 'storage-full' ? ' Free up space to go on.' : '';
-  return `${describeError(state)} ${describeSavedSlides(state.savedIndexes)}${advice}`;
+  return `${describeError(state)} ${describeSavedSlides(state.savedIndexes)}`;
 }
 
 /** Returns what the user may want to fix before saving `slideIndexes`. */
