@@ -132,13 +132,14 @@ describe('Sticker panel', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
-  it('offers a retry in a short window', async () => {
+  it('shows the whole failure state in a short window', async () => {
     resizeWindow(320, 568);
     services.searchClient.setErrorCode('offline');
 
     await pressButton('Sticker');
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'No connection' })).toBeOnTheScreen();
   });
 });
 
